@@ -1,0 +1,35 @@
+import * as z from 'zod';
+import { changesTo, latitude, longitude, requiredText, text } from '../common/fields.js';
+
+const EMAIL_RULE = 'Enter an email address, like ann@example.com';
+
+export const email = z
+  .string(EMAIL_RULE)
+  .trim()
+  .toLowerCase()
+  .max(254, EMAIL_RULE)
+  .check(z.email(EMAIL_RULE));
+
+export const codeRequest = z.object({ email });
+
+export const codeAnswer = z.object({
+  email,
+  code: z
+    .string('Enter the 6 digits')
+    .overwrite((code) => code.replace(/[\s-]/g, ''))
+    .regex(/^\d{6}$/, 'Enter the 6 digits'),
+});
+
+export const profileInput = z.object({
+  displayName: text(30, 'A name').min(2, 'A name has 2–30 characters'),
+  homeCity: requiredText(120, 'Home city'),
+  homeLat: latitude,
+  homeLng: longitude,
+  privacy: z.enum(['public', 'followers']),
+  advancedDefault: z.boolean(),
+  // Null follows the device's region.
+  weightUnit: z.enum(['g', 'oz']).nullable(),
+  temperatureUnit: z.enum(['C', 'F']).nullable(),
+});
+
+export const profileChanges = changesTo(profileInput);
