@@ -1,0 +1,60 @@
+import { readNumber, roundTo } from './numbers.js';
+
+const GRAMS_PER_OUNCE = 28.349523125;
+const same = (value) => value;
+
+/**
+ * A measure is how one kind of stored number (grams, whole °C) is shown and typed.
+ * Storage is always metric; the other units exist only at the edge of the screen.
+ */
+function measure({ unit, places, fromStored = same, toStored = same }) {
+  const digits = (stored) => (stored == null ? '' : String(roundTo(fromStored(stored), places)));
+  return {
+    unit,
+    digits,
+    label: (stored) => `${digits(stored)} ${unit}`.trim(),
+
+    /** Text that still spells `saved` gives `saved` back, so that rounding for display changes nothing. */
+    read(text, saved = null) {
+      const entry = readNumber(text, unit);
+      if (entry.value == null) return entry;
+      const untouched = saved != null && entry.value === Number(digits(saved));
+      return { value: untouched ? saved : toStored(entry.value) };
+    },
+
+    /** Rounded inwards, so that both ends can be typed. */
+    range({ min, max }) {
+      const scale = 10 ** places;
+      const low = Math.ceil(roundTo(fromStored(min) * scale, 6)) / scale;
+      const high = Math.floor(roundTo(fromStored(max) * scale, 6)) / scale;
+      return `${low}–${high} ${unit}`.trim();
+    },
+  };
+}
+
+export const UNITLESS = measure({ unit: '', places: 2 });
+
+export const UNITS = {
+  metric: {
+    weight: measure({ unit: 'g', places: 2 }),
+    temperature: measure({ unit: '°C', places: 0, toStored: (degrees) => roundTo(degrees) }),
+  },
+  imperial: {
+    weight: measure({
+      unit: 'oz',
+      places: 2,
+      fromStored: (grams) => grams / GRAMS_PER_OUNCE,
+      toStored: (ounces) => roundTo(ounces * GRAMS_PER_OUNCE, 1),
+    }),
+    temperature: measure({
+      unit: '°F',
+      places: 0,
+      fromStored: (celsius) => celsius * 1.8 + 32,
+      toStored: (fahrenheit) => roundTo((fahrenheit - 32) / 1.8),
+    }),
+  },
+};
+
+/** The default for a locale as expo-localization describes it. Britain weighs coffee in grams. */
+export const unitsForLocale = ({ measurementSystem, regionCode } = {}) =>
+  (measurementSystem ? measurementSystem === 'us' : regionCode === 'US') ? 'imperial' : 'metric';
