@@ -12,6 +12,7 @@ import {
 } from '../common/fields.js';
 import { cuppingInput, flavorNotes } from '../flavor/schema.js';
 
+export const RATED_ASPECTS = ['vibe', 'quality', 'service'];
 export const TRAITS = ['laptop', 'outdoor', 'quiet'];
 export const MAX_REVIEW_TEXT = 2000;
 export const MAX_REVIEW_PHOTOS = 4;

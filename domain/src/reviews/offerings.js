@@ -1,0 +1,29 @@
+import { fold } from '../common/text.js';
+
+export const OFFERING_DAYS = 14;
+export const OFFERINGS_ON_A_CARD = 3;
+
+const LIFE_MS = OFFERING_DAYS * 24 * 60 * 60 * 1000;
+
+export const offeringExpiry = (createdAt) =>
+  new Date(Date.parse(createdAt) + LIFE_MS).toISOString();
+
+/** Offerings created at or before this instant have expired. */
+export const offeringCutoff = (now) => new Date(now - LIFE_MS).toISOString();
+
+/**
+ * What is being served at `now`, newest first, each coffee once however many people named it.
+ * Cached lists go through this too, so an offering also expires offline.
+ */
+export function currentOfferings(offerings, now) {
+  const cutoff = offeringCutoff(now);
+  const newestFirst = offerings
+    .filter((offering) => offering.createdAt > cutoff)
+    .sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt));
+  const byText = new Map();
+  for (const offering of newestFirst) {
+    const text = fold(offering.text);
+    if (!byText.has(text)) byText.set(text, offering);
+  }
+  return [...byText.values()];
+}
