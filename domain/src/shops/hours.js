@@ -1,0 +1,62 @@
+const MINUTE_MS = 60_000;
+const DAY_MS = 86_400_000;
+const CLOSING_SOON_MS = 30 * MINUTE_MS;
+const WEEKDAYS = ['Sunday', 'Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday'];
+const MONTHS = ['Jan', 'Feb', 'Mar', 'Apr', 'May', 'Jun', 'Jul', 'Aug', 'Sep', 'Oct', 'Nov', 'Dec'];
+
+/** True, false, or null when unknown. A stored state is unknown once its next change has passed. */
+export const isOpen = ({ openNow, nextChange }, now) =>
+  nextChange && Date.parse(nextChange) <= now ? null : openNow;
+
+/** The first moment after `now` at which one of the shops opens or closes, in ms; or Infinity. */
+export const nextChangeAmong = (shops, now) =>
+  shops.reduce((first, { nextChange }) => {
+    const at = nextChange ? Date.parse(nextChange) : Infinity;
+    return at > now && at < first ? at : first;
+  }, Infinity);
+
+// `nextChange` is written in the shop's offset, so its digits are the clock on the shop's wall.
+const wallClock = (nextChange) => new Date(`${nextChange.slice(0, 19)}Z`);
+
+/** Whole days from the shop's today to its next change. */
+function daysUntil(nextChange, now) {
+  const wall = wallClock(nextChange);
+  const wallNow = +now + (wall - Date.parse(nextChange));
+  return Math.floor(wall / DAY_MS) - Math.floor(wallNow / DAY_MS);
+}
+
+export const weekdayOf = (date) => WEEKDAYS[new Date(date).getUTCDay()];
+
+function momentText(nextChange, now) {
+  const wall = wallClock(nextChange);
+  const time = nextChange.slice(11, 16);
+  const days = daysUntil(nextChange, now);
+  if (days === 0) return time;
+  if (days === 1) return `tomorrow ${time}`;
+  if (days < 7) return `${weekdayOf(wall).slice(0, 3)} ${time}`;
+  return `${wall.getUTCDate()} ${MONTHS[wall.getUTCMonth()]}`;
+}
+
+/** "Open until 18:00", "Closed · opens tomorrow 08:00", in the shop's own time. Null when unknown. */
+export function openText(shop, now) {
+  const open = isOpen(shop, now);
+  const { nextChange } = shop;
+  if (open == null) return null;
+  if (!open) return nextChange ? `Closed · opens ${momentText(nextChange, now)}` : 'Closed';
+
+  const left = nextChange ? Date.parse(nextChange) - now : Infinity;
+  if (left >= 7 * DAY_MS) return 'Open 24 hours';
+  if (left >= DAY_MS) return `Open until ${momentText(nextChange, now)}`;
+  const time = nextChange.slice(11, 16).replace('00:00', 'midnight');
+  return left <= CLOSING_SOON_MS ? `Closes soon, at ${time}` : `Open until ${time}`;
+}
+
+function spanText({ from, to, certain }, index, spans) {
+  const allDay = from === '00:00' && to === '24:00';
+  if (certain) return allDay ? 'Open 24 hours' : `${from}–${to}`;
+  if (allDay) return 'Ask the café';
+  return spans[index - 1]?.to.replace('24:00', '00:00') === from ? 'maybe later' : `from ${from}`;
+}
+
+/** One day of a shop's `week`: "08:00–12:00, 14:00–18:00" or "Closed". */
+export const dayText = ({ spans }) => spans.map(spanText).join(', ') || 'Closed';

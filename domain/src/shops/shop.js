@@ -1,0 +1,94 @@
+import * as z from 'zod';
+import { between, day, latitude, longitude } from '../common/fields.js';
+import { fold } from '../common/text.js';
+import { metresBetween } from '../common/geo.js';
+import { TRAITS } from './schema.js';
+
+export const NEARBY_RADIUS_M = 3000;
+export const MAX_RADIUS_M = 25_000;
+export const DUPLICATE_RADIUS_M = 30;
+
+/** What the open map says that a café has. */
+export const AMENITIES = ['outdoorSeating', 'wifi'];
+
+export const NO_TRAIT_COUNTS = Object.fromEntries(TRAITS.map((trait) => [trait, 0]));
+
+const average = z.number().nullable().describe('Null until the first review');
+
+export const shop = z.object({
+  id: z.string(),
+  sourceId: z.string().nullable().describe('Such as node/123. Null when a member added the shop'),
+  name: z.string(),
+  lat: z.number(),
+  lng: z.number(),
+  address: z.string(),
+  hours: z.string().nullable().describe("In OpenStreetMap's opening_hours syntax"),
+  amenities: z.array(z.enum(AMENITIES)),
+  avgVibe: average,
+  avgQuality: average,
+  avgService: average,
+  reviewCount: z.number(),
+  traitCounts: z.object(Object.fromEntries(TRAITS.map((trait) => [trait, z.number()]))),
+  openNow: z.boolean().nullable().describe('Null when unknown'),
+  nextChange: z
+    .string()
+    .nullable()
+    .describe("When openNow stops being true to life, written in the shop's own UTC offset"),
+});
+
+const span = z.object({ from: z.string(), to: z.string(), certain: z.boolean() });
+
+export const shopDetail = shop.extend({
+  week: z
+    .array(z.object({ date: day, spans: z.array(span) }))
+    .nullable()
+    .describe("Seven days from the shop's today. Null without readable hours"),
+});
+
+// An empty value must be refused, where Number('') would make it 0.
+const queryNumber = (field) =>
+  z.preprocess((value) => (typeof value === 'string' && value.trim() ? +value : value), field);
+
+export const nearbyQuery = z.object({
+  lat: queryNumber(latitude),
+  lng: queryNumber(longitude),
+  radius: queryNumber(between(1, MAX_RADIUS_M, `Radius 1–${MAX_RADIUS_M} m`)).default(
+    NEARBY_RADIUS_M,
+  ),
+});
+
+/** A shop that a member has added and the server has not yet seen, in the server's shape. */
+export const newShop = ({ id, name, lat, lng }) => ({
+  id,
+  sourceId: null,
+  name,
+  lat,
+  lng,
+  address: '',
+  hours: null,
+  amenities: [],
+  avgVibe: null,
+  avgQuality: null,
+  avgService: null,
+  reviewCount: 0,
+  traitCounts: NO_TRAIT_COUNTS,
+  openNow: null,
+  nextChange: null,
+});
+
+/** The mean of a shop's three averages, to the one decimal that is shown. Null with no reviews. */
+export const ratingOf = ({ reviewCount, avgVibe, avgQuality, avgService }) =>
+  reviewCount > 0 ? Math.round(((avgVibe + avgQuality + avgService) / 3) * 10) / 10 : null;
+
+const nameKey = (name) => fold(name).replaceAll(' ', '');
+
+/** The nearest of `shops` that has the same name within 30 m, whatever its case, accents and spacing. */
+export function findDuplicate(candidate, shops) {
+  const distanceTo = (other) => metresBetween(candidate, other);
+  return shops
+    .filter(
+      (other) =>
+        distanceTo(other) <= DUPLICATE_RADIUS_M && nameKey(other.name) === nameKey(candidate.name),
+    )
+    .sort((a, b) => distanceTo(a) - distanceTo(b))[0];
+}
