@@ -20,3 +20,18 @@ export const CATEGORIES = branch(WHEEL_TERMS);
 export const FLAVORS = new Map(flatten(CATEGORIES).map((term) => [term.id, term]));
 
 export const categoryOf = (noteId) => noteId.split('/', 1)[0];
+
+/** The ids from the category down to the term itself. */
+export const lineageOf = (noteId) =>
+  noteId.split('/').map((_, depth, slugs) => slugs.slice(0, depth + 1).join('/'));
+
+export const flavorName = (noteId) => FLAVORS.get(noteId).name;
+
+/** Where a term sits, as "Fruity › Berry". Empty for a category. */
+export const trailOf = (noteId) => lineageOf(noteId).slice(0, -1).map(flavorName).join(' › ');
+
+/** Adds or removes a note. A full list is given back as it is. */
+export function toggleNote(notes, noteId) {
+  if (notes.includes(noteId)) return notes.filter((id) => id !== noteId);
+  return notes.length < MAX_FLAVOR_NOTES ? [...notes, noteId] : notes;
+}

@@ -1,0 +1,13 @@
+/** What each cupping score asks, in words for someone who has never cupped. */
+export const CUPPING_GUIDE = {
+  aromatics: { name: 'Aromatics', meaning: 'How inviting it smells, before you sip.' },
+  flavor: { name: 'Flavor', meaning: 'How good the main taste is, and how clear.' },
+  aftertaste: { name: 'Aftertaste', meaning: 'How pleasantly it lingers once swallowed.' },
+  acidity: { name: 'Acidity', meaning: 'How pleasant the tartness is: ripe fruit, not vinegar.' },
+  brightness: { name: 'Brightness', meaning: 'How lively it feels, from flat to sparkling.' },
+  body: { name: 'Body', meaning: 'How good its weight and texture feel, light or syrupy.' },
+  sweetness: { name: 'Sweetness', meaning: 'How much natural sweetness comes through.' },
+  balance: { name: 'Balance', meaning: 'How well the parts fit, with none taking over.' },
+  complexity: { name: 'Complexity', meaning: 'How many flavors unfold as it cools.' },
+  overall: { name: 'Overall', meaning: 'Your own verdict on the cup as a whole.' },
+};
