@@ -1,0 +1,40 @@
+// The bundled recogniser learnt mostly from Chinese, so between Latin words the space usually
+// comes second to "no character". Even a faint second place marks a gap reliably.
+const FAINT_SPACE = 0.03;
+const CLEAR_SPACE = 0.4;
+const FAINT = '\u2009';
+
+/** A faint gap that would cut off a single letter is only wide letter spacing. */
+const settleFaintGaps = (text) =>
+  text
+    .replace(
+      /(?<=\p{L})\u2009(?=\p{L}(?![\p{L}\d]))|(?<=(?<![\p{L}\d'])\p{L})\u2009(?=\p{L})/gu,
+      '',
+    )
+    .replace(/\s+/g, ' ')
+    .trim();
+
+/**
+ * Greedy CTC decoding of the recogniser's `[1, steps, classes]` output.
+ * Class 0 is "no character", then come the dictionary's characters, and the space is last.
+ */
+export function decodeLine({ data, dims: [, steps, classes] }, dictionary) {
+  const space = classes - 1;
+  let [text, total, count, previous, gap] = ['', 0, 0, 0, 0];
+  for (let step = 0; step < steps; step++) {
+    const scores = data.subarray(step * classes, (step + 1) * classes);
+    let best = 0;
+    for (let at = 1; at < space; at++) if (scores[at] > scores[best]) best = at;
+    gap = Math.max(gap, scores[space]);
+    if (scores[space] > scores[best]) best = 0;
+    if (best !== 0 && best !== previous) {
+      if (gap > FAINT_SPACE) text += gap > CLEAR_SPACE ? ' ' : FAINT;
+      text += dictionary[best - 1];
+      total += scores[best] + scores[space];
+      count += 1;
+      gap = 0;
+    }
+    previous = best;
+  }
+  return { text: settleFaintGaps(text), confidence: count ? total / count : 0 };
+}
