@@ -33,3 +33,28 @@ export const profileInput = z.object({
 });
 
 export const profileChanges = changesTo(profileInput);
+
+export const ROLES = ['member', 'expert', 'moderator'];
+export const EXPERT_STATUSES = ['none', 'pending', 'verified', 'rejected'];
+
+/** A user as they see themselves. The name and home are null until the first run is done. */
+export const account = z.object({
+  id: z.string(),
+  authId: z.string(),
+  email: z.string(),
+  displayName: z.string().nullable(),
+  homeCity: z.string().nullable(),
+  homeLat: z.number().nullable(),
+  homeLng: z.number().nullable(),
+  role: z.enum(ROLES),
+  expertStatus: z.enum(EXPERT_STATUSES),
+  ...profileInput.pick({
+    privacy: true,
+    advancedDefault: true,
+    weightUnit: true,
+    temperatureUnit: true,
+  }).shape,
+  createdAt: z.string(),
+});
+
+export const session = z.object({ token: z.string(), user: account });

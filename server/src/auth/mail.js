@@ -1,0 +1,36 @@
+import { CODE_LIFETIME_MS } from '@coffee-guide/domain/limits';
+import { Refusal } from '../http/refusals.js';
+
+// nodemailer waits up to ten minutes by default, and somebody is watching a spinner.
+const TIMEOUTS = { connectionTimeout: 8000, greetingTimeout: 8000, socketTimeout: 15_000 };
+
+function senderOf({ mailFrom, publicUrl, smtpUrl }) {
+  if (mailFrom) return mailFrom;
+  return { name: 'Coffee Guide', address: `no-reply@${new URL(publicUrl ?? smtpUrl).hostname}` };
+}
+
+/** Gives `sendCode(email, code)`, which mails the code, or prints it when there is no mail server. */
+export function codeSender({ config, log, print }) {
+  if (!config.smtpUrl) return (email, code) => print(`Sign-in code for ${email}: ${code}`);
+
+  return async (email, code) => {
+    const { createTransport } = await import('nodemailer');
+    try {
+      await createTransport({ url: config.smtpUrl, ...TIMEOUTS }).sendMail({
+        from: senderOf(config),
+        to: { name: '', address: email },
+        subject: `${code} is your Coffee Guide code`,
+        text: [
+          `Your sign-in code is ${code}`,
+          `It works once, within ${CODE_LIFETIME_MS / 60_000} minutes.`,
+          'If you did not ask for it, you can ignore this email.',
+        ].join('\n\n'),
+      });
+    } catch (error) {
+      // The mail server's own words may quote the message, so only the kind of failure is logged.
+      const { code: cause, command, responseCode } = error;
+      log.error({ cause, command, responseCode }, 'Could not send mail through SMTP_URL');
+      throw new Refusal(503, 'The email could not be sent. Check the address and try again.');
+    }
+  };
+}

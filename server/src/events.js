@@ -1,0 +1,96 @@
+import { randomUUID } from 'node:crypto';
+import { EventEmitter } from 'node:events';
+import { sql } from 'kysely';
+
+const RECONNECT_MS = 500;
+const SQLITE_POLL_MS = 250;
+
+/** Sent when another process may have changed data unannounced. Drop what you have cached. */
+export const EVENTS_MISSED = 'events-missed';
+
+/** PostgreSQL carries events between processes with LISTEN and NOTIFY. */
+async function postgresLink({ db, config, log, deliver }) {
+  const { postgresClient } = await import('./db/postgres.js');
+  const { rows } = await sql`select current_schema() as name`.execute(db);
+  const channel = `coffee_guide_${rows[0].name}`.slice(0, 63);
+  const origin = randomUUID();
+  let client, retry;
+  let closed = false;
+
+  async function listen() {
+    client = postgresClient(config.databaseUrl);
+    client.on('error', (error) => log.warn(`Lost the events connection: ${error.message}`));
+    client.on('notification', (notice) => {
+      const event = JSON.parse(notice.payload);
+      if (event.origin !== origin) deliver(event.topic, event.payload);
+    });
+    client.once('end', () => {
+      if (!closed) retry = setTimeout(resume, RECONNECT_MS);
+    });
+    await client.connect();
+    await client.query(`listen ${client.escapeIdentifier(channel)}`);
+  }
+  // Ending a client that failed schedules the next try.
+  const resume = () =>
+    listen().then(
+      () => deliver(EVENTS_MISSED),
+      () => client.end(),
+    );
+
+  await listen();
+  return {
+    send: (topic, payload) =>
+      sql`select pg_notify(${channel}, ${JSON.stringify({ origin, topic, payload })})`.execute(db),
+    async close() {
+      closed = true;
+      clearTimeout(retry);
+      await client.end();
+    },
+  };
+}
+
+/** SQLite carries no events, but it can tell that another process has written. */
+async function sqliteLink({ db, config, log, deliver }) {
+  if (config.inMemory) return {};
+  const readVersion = async () => (await sql`pragma data_version`.execute(db)).rows[0].data_version;
+  let seen = await readVersion();
+  async function poll() {
+    const version = await readVersion();
+    if (version !== seen) deliver(EVENTS_MISSED);
+    seen = version;
+  }
+  const timer = setInterval(() => poll().catch((error) => log.warn(error)), SQLITE_POLL_MS).unref();
+  return { close: () => clearInterval(timer) };
+}
+
+export async function openEvents({ db, config, log = console }) {
+  const emitter = new EventEmitter().setMaxListeners(0);
+  const deliver = (topic, payload) => emitter.emit(topic, payload);
+  const link = await (config.databaseUrl ? postgresLink : sqliteLink)({ db, config, log, deliver });
+
+  return {
+    /** Call after the commit, with under 7 kB of JSON. This process hears it at once. */
+    async publish(topic, payload) {
+      deliver(topic, payload);
+      await link.send?.(topic, payload).catch((error) => log.error(error));
+    },
+
+    /** Gives a function that unsubscribes. A handler's failure is logged and goes no further. */
+    subscribe(topic, handler) {
+      const listener = async (payload) => {
+        try {
+          await handler(payload);
+        } catch (error) {
+          log.error(error);
+        }
+      };
+      emitter.on(topic, listener);
+      return () => emitter.off(topic, listener);
+    },
+
+    async close() {
+      emitter.removeAllListeners();
+      await link.close?.();
+    },
+  };
+}

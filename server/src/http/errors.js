@@ -1,0 +1,47 @@
+import { Refusal } from './refusals.js';
+
+// PostgreSQL's connection, resource and shutdown classes, a busy SQLite, and failed sockets.
+const UNAVAILABLE_CODE = /^(08|53|57P|40P01|SQLITE_BUSY|ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN)/;
+// pg gives these no code.
+const UNAVAILABLE_MESSAGE = /^(Connection terminated|timeout exceeded|Client has encountered)/;
+const FOREIGN_KEY_CODE = /^(23503|SQLITE_CONSTRAINT_FOREIGNKEY)$/;
+
+const isUnavailable = (error) =>
+  UNAVAILABLE_CODE.test(error.code) || UNAVAILABLE_MESSAGE.test(error.message);
+
+function describeValidation(issues) {
+  const fields = {};
+  for (const { instancePath, message } of issues) {
+    const field = instancePath.split('/')[1];
+    if (field) fields[field] ??= message;
+  }
+  return { message: issues[0].message, fields };
+}
+
+function answerTo(error) {
+  if (error instanceof Refusal) {
+    return [error.statusCode, { message: error.message, fields: error.fields }];
+  }
+  if (error.validation) return [400, describeValidation(error.validation)];
+  if (error.statusCode >= 400 && error.statusCode < 500) {
+    return [error.statusCode, { message: error.message }];
+  }
+  if (FOREIGN_KEY_CODE.test(error.code)) {
+    return [409, { message: 'Something that this refers to has just been deleted' }];
+  }
+  if (isUnavailable(error)) {
+    return [503, { message: 'The server cannot reach its database. Try again shortly.' }];
+  }
+  return [500, { message: 'Something went wrong on the server. Try again.' }];
+}
+
+export function handleError(error, request, reply) {
+  const [status, body] = answerTo(error);
+  if (status >= 500) request.log.error({ req: request, err: error }, 'Request failed');
+  return reply
+    .removeHeader('etag')
+    .header('cache-control', 'no-store')
+    .type('application/json')
+    .code(status)
+    .send(JSON.stringify(body));
+}

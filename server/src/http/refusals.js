@@ -1,0 +1,12 @@
+/** An answer that the caller is meant to read: `{message, fields?}`. Throw it from a route. */
+export class Refusal extends Error {
+  constructor(statusCode, message, fields) {
+    super(message);
+    this.statusCode = statusCode;
+    this.fields = fields;
+  }
+}
+
+export const invalid = (fields) => new Refusal(400, Object.values(fields)[0], fields);
+export const forbidden = (message = 'You cannot do that') => new Refusal(403, message);
+export const notFound = (thing) => new Refusal(404, `${thing} was not found`);
