@@ -32,6 +32,7 @@ export const TASTES = ['sour', 'bitter', 'weak', 'strong', 'drying', 'right'];
 
 export const STEP_KINDS = ['prepare', 'pour', 'stir', 'wait', 'steep', 'finish'];
 export const MAX_STEPS = 30;
+export const MAX_BREW_SECONDS = 604_800;
 
 export const RANGES = {
   doseG: { label: 'Dose', min: 5, max: 40 },
@@ -60,13 +61,14 @@ const grindLevel = inRange('grindLevel', wholeBetween);
 const grinderSetting = inRange('grinderSetting');
 const stepSeconds = wholeBetween(1, 172_800, 'A step lasts from 1 second to 48 hours');
 
-/** `waterToG` is what the scale should read when the step ends. */
+/** `waterToG` is what the scale should read when the step ends; `untilTap` holds the timer there. */
 export const stepInput = z.object({
   kind: z.enum(STEP_KINDS).default('wait'),
   title: text(40, 'A step name').default(''),
   text: text(300, 'A step').default(''),
   seconds: stepSeconds,
   waterToG: orNull(between(0, RANGES.waterG.max, 'Water 0–1000 g')),
+  untilTap: z.boolean().default(false),
 });
 
 /** The spec's BrewMethod, as `GET /methods` gives it. */
@@ -109,7 +111,7 @@ export const brewInput = z.object({
   tempC: orNull(tempC),
   grindLevel: orNull(grindLevel),
   grinderSetting: orNull(grinderSetting),
-  timeSec: orNull(wholeBetween(0, 604_800, 'Time can be up to 7 days')),
+  timeSec: orNull(wholeBetween(0, MAX_BREW_SECONDS, 'Time can be up to 7 days')),
   steepSec: orNull(stepSeconds),
   taste: orNull(z.enum(TASTES)),
   cupping: orNull(cuppingInput),

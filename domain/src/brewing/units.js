@@ -55,6 +55,19 @@ export const UNITS = {
   },
 };
 
-/** The default for a locale as expo-localization describes it. Britain weighs coffee in grams. */
-export const unitsForLocale = ({ measurementSystem, regionCode } = {}) =>
-  (measurementSystem ? measurementSystem === 'us' : regionCode === 'US') ? 'imperial' : 'metric';
+/**
+ * A person's chosen units, or else those of their locale as expo-localization describes it.
+ * Browsers give only the region. Britain weighs coffee in grams.
+ */
+export function unitsFor({ weightUnit, temperatureUnit } = {}, locale = {}) {
+  const isUs = locale.measurementSystem
+    ? locale.measurementSystem === 'us'
+    : locale.regionCode === 'US';
+  const ounces = weightUnit ? weightUnit === 'oz' : isUs;
+  const localFahrenheit = locale.temperatureUnit ? locale.temperatureUnit === 'fahrenheit' : isUs;
+  const fahrenheit = temperatureUnit ? temperatureUnit === 'F' : localFahrenheit;
+  return {
+    weight: UNITS[ounces ? 'imperial' : 'metric'].weight,
+    temperature: UNITS[fahrenheit ? 'imperial' : 'metric'].temperature,
+  };
+}

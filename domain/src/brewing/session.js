@@ -1,0 +1,141 @@
+import * as z from 'zod';
+import { methodOf } from './methods.js';
+import { brewFromPlan } from './plan.js';
+import { MAX_BREW_SECONDS, recipeInput, stepInput } from './schema.js';
+import { stepName } from './steps.js';
+
+// A session never counts ticks. It stores when it was last started, and all else is worked out
+// from the time that is passed in, so it survives a locked screen or a killed app.
+
+export const LEAD_IN_MS = 3000;
+export const LONG_STEP_SECONDS = 60;
+
+export const sessionSchema = z.object({
+  id: z.string(),
+  plan: recipeInput
+    .omit({ grindNote: true })
+    .extend({ recipeId: z.string().nullable(), steps: z.array(stepInput).min(1) }),
+  /** Epoch ms. In the future during the lead-in; null while paused or finished. */
+  runningSince: z.number().nullable(),
+  /** Brew time from before `runningSince`. */
+  bankedMs: z.number(),
+  /** The brew time at which each step began, as far as the last skip or step back. */
+  stepStarts: z.array(z.number()).min(1),
+  finishedAt: z.number().nullable(),
+});
+
+export const startSession = (id, plan, now) => ({
+  id,
+  plan,
+  runningSince: now + LEAD_IN_MS,
+  bankedMs: 0,
+  stepStarts: [0],
+  finishedAt: null,
+});
+
+const elapsedMs = ({ runningSince, bankedMs }, now) =>
+  bankedMs + (runningSince == null ? 0 : Math.max(0, now - runningSince));
+
+const runsOver = (steps, index) => index === steps.length - 1 || steps[index].untilTap;
+
+function stepStartsBy({ plan: { steps }, stepStarts }, elapsed) {
+  const starts = [...stepStarts];
+  for (let index = starts.length - 1; !runsOver(steps, index); index += 1) {
+    const end = starts[index] + steps[index].seconds * 1000;
+    if (end > elapsed) break;
+    starts.push(end);
+  }
+  return starts;
+}
+
+function phaseOf(session, now) {
+  if (session.finishedAt != null) return 'finished';
+  if (session.runningSince == null) return 'paused';
+  return session.bankedMs === 0 && now < session.runningSince ? 'leadIn' : 'running';
+}
+
+/** Where the brew stands at `now`. `leftSec` goes below zero in a step that runs over. */
+export function readSession(session, now) {
+  const { steps } = session.plan;
+  const elapsed = elapsedMs(session, now);
+  const starts = stepStartsBy(session, elapsed);
+  const index = starts.length - 1;
+  const stepMs = steps[index].seconds * 1000;
+  const inStepMs = Math.max(0, elapsed - starts[index]);
+  const phase = phaseOf(session, now);
+  return {
+    phase,
+    leadInSec: phase === 'leadIn' ? Math.ceil((session.runningSince - now) / 1000) : 0,
+    index,
+    isLast: index === steps.length - 1,
+    elapsedSec: Math.floor(elapsed / 1000),
+    leftSec: steps[index].seconds - Math.floor(inStepMs / 1000),
+    progress: Math.min(1, inStepMs / stepMs),
+  };
+}
+
+export const pause = (session, now) => ({
+  ...session,
+  bankedMs: elapsedMs(session, now),
+  runningSince: null,
+});
+
+export const resume = (session, now) =>
+  session.runningSince != null
+    ? session
+    : { ...session, finishedAt: null, runningSince: now + (session.bankedMs ? 0 : LEAD_IN_MS) };
+
+/** Starts the next step now. The total stays the time that has really passed. */
+export function skip(session, now) {
+  const { phase, isLast } = readSession(session, now);
+  if (phase === 'leadIn') return { ...session, runningSince: now };
+  if (isLast) return session;
+  const elapsed = elapsedMs(session, now);
+  return { ...session, stepStarts: [...stepStartsBy(session, elapsed), elapsed] };
+}
+
+/** Starts the previous step again, or the first one if there is none before it. */
+export function stepBack(session, now) {
+  const elapsed = elapsedMs(session, now);
+  return { ...session, stepStarts: [...stepStartsBy(session, elapsed).slice(0, -2), elapsed] };
+}
+
+export const finish = (session, now) => ({ ...pause(session, now), finishedAt: now });
+
+/** Espresso is judged by its shot, so the time spent on the puck is left out. */
+function loggedSeconds(session) {
+  const { methodId, steps } = session.plan;
+  const shot = methodOf(methodId).timesShotOnly ? steps.findIndex((step) => step.waterToG) : -1;
+  const from = shot < 0 ? 0 : stepStartsBy(session, session.bankedMs)[shot];
+  if (from == null) return null;
+  return Math.min(MAX_BREW_SECONDS, Math.max(0, Math.floor((session.bankedMs - from) / 1000)));
+}
+
+/** What a finished session knows of the brew; the person adds how it tasted. */
+export const brewFromSession = (session) => ({
+  ...brewFromPlan(session.plan),
+  timeSec: loggedSeconds(session),
+  brewedAt: new Date(session.finishedAt).toISOString(),
+});
+
+/** A notification for the end of each long step whose time is known. None while paused. */
+export function remindersFor(session, now) {
+  if (session.runningSince == null) return [];
+  const { name, steps } = session.plan;
+  return stepStartsBy(session, Infinity)
+    .map((start, index) => ({
+      index,
+      at: session.runningSince - session.bankedMs + start + steps[index].seconds * 1000,
+    }))
+    .filter(({ index }) => index >= session.stepStarts.length - 1)
+    .filter(({ index, at }) => at > now && steps[index].seconds >= LONG_STEP_SECONDS)
+    .map(({ index, at }) => ({
+      id: `${session.id}:${index}`,
+      sessionId: session.id,
+      at,
+      title: `${name}: time is up`,
+      body: steps[index + 1]
+        ? `Next: ${stepName(steps[index + 1], index + 1)}`
+        : 'Taste it and log the cup.',
+    }));
+}
