@@ -1,4 +1,5 @@
-export const PHOTO_EDGE_PX = 1280;
+import { PHOTO_EDGE_PX } from '../limits.js';
+
 export const JPEG_QUALITY = 0.85;
 
 /** The size to which a photo shrinks before it leaves the device. A small one stays as it is. */
