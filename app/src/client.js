@@ -1,0 +1,17 @@
+import { createClient } from './data/createClient';
+import { files } from './device/files';
+import { newId } from './device/ids';
+import { apiUrl, network } from './device/network';
+import { storage } from './device/storage';
+import { tabs } from './device/tabs';
+import { tokenStore } from './device/tokenStore';
+
+export const client = createClient({
+  baseURL: apiUrl,
+  storage,
+  files,
+  tokenStore,
+  network,
+  tabs,
+  newId,
+});

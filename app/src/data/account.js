@@ -1,0 +1,183 @@
+import { CanceledError } from 'axios';
+import { createStore } from 'zustand/vanilla';
+import { createAccountStorage, READ_CACHE } from './accountStorage.js';
+import { COLLECTIONS, KEPT_COLLECTIONS } from './collections.js';
+import { createConfirmedRows, noRows, ROWS } from './confirmedRows.js';
+import { createLocalValues } from './localValues.js';
+import { createLoop } from './loop.js';
+import { createOutbox } from './outbox.js';
+import { createPhotos } from './photos.js';
+import { pull } from './pull.js';
+import { createReadCache } from './readCache.js';
+import { createReads } from './reads.js';
+import { createSender } from './sender.js';
+import { createView } from './view.js';
+import { createWrites } from './writes.js';
+
+const isUpload = (entry) => entry.collection === 'photos';
+
+/** One signed-in user's data on this device. Nothing in it is shared with another account. */
+export function createAccount(userId, { api, storage, files, tabs, timers, newId, now, report }) {
+  const store = createStore(() => ({
+    rows: noRows(),
+    everRead: {},
+    syncTried: false,
+    outbox: [],
+    // Confirmed writes that stay on screen until the reads that include them have arrived.
+    settling: [],
+    aliases: {},
+    local: {},
+    keptPhotos: {},
+  }));
+  let closed = false;
+  const disk = createAccountStorage(storage, userId);
+  const view = createView(userId);
+  const onError = (error) => error.isAxiosError || report(error);
+
+  async function request(config) {
+    if (closed) throw new CanceledError('Signed out');
+    return api.request({ ...config, accountId: userId });
+  }
+
+  /** Changes storage while no other task or tab does, and then tells the other tabs. */
+  const exclusively = (change) =>
+    tabs.withLock(`store ${userId}`, change).finally(() => tabs.announce(userId));
+
+  const parts = { userId, store, disk, view, request, exclusively, files, newId, now, onError };
+  const outbox = createOutbox(parts);
+  const confirmed = createConfirmedRows(parts);
+  const photos = createPhotos(parts);
+  const local = createLocalValues({ ...parts, field: 'local' });
+  const aliases = createLocalValues({ ...parts, field: 'aliases' });
+  const cache = createReadCache(parts);
+  const reads = createReads({ ...parts, cache });
+  const sendAll = createSender({ ...parts, outbox, confirmed, photos, aliases });
+
+  const load = () =>
+    tabs.withLock(`store ${userId}`, async () => {
+      const [entries] = await Promise.all([
+        outbox.read(),
+        local.load(),
+        aliases.load(),
+        photos.load(),
+      ]);
+      store.setState({ ...(await confirmed.read()), outbox: entries });
+    });
+
+  async function pullOne(collection) {
+    const { rows, pages } = await pull(collection, { request, confirmed });
+    await exclusively(() => !closed && confirmed.replace(collection, rows, pages));
+  }
+
+  async function settle(paths) {
+    const settled = store.getState().settling;
+    await reads.refresh([...paths]);
+    if (settled.length === 0) return;
+    store.setState(({ settling }) => ({ settling: settling.filter((e) => !settled.includes(e)) }));
+  }
+
+  async function sendAndPull({ stuckToo }) {
+    const stale = new Set();
+    const onSent = ({ collection }) =>
+      COLLECTIONS[collection].refreshes.forEach((path) => stale.add(path));
+    try {
+      const result = await sendAll({
+        inLane: (entry) => !isUpload(entry),
+        stuckToo,
+        onSent,
+      }).finally(() => stale.size > 0 && void settle(stale).catch(onError));
+      if (result.stopped) return result;
+      const pulls = await Promise.allSettled(KEPT_COLLECTIONS.map(pullOne));
+      const failed = pulls.filter(({ status }) => status === 'rejected');
+      failed.forEach(({ reason }) => onError(reason));
+      if (failed.length > 0) return { done: false };
+      uploads.run();
+      return result;
+    } finally {
+      store.setState({ syncTried: true });
+    }
+  }
+
+  async function upload({ stuckToo }) {
+    const result = await sendAll({ inLane: isUpload, stuckToo, onSent: () => {} });
+    const hasWaiting = () => outbox.entries().some((e) => isUpload(e) && e.state === 'waiting');
+    if (result.done) await photos.keepShelf(hasWaiting);
+    return result;
+  }
+
+  // Uploads have a lane of their own, so that a slow one holds nothing up. One tab sends at a time.
+  const lane = (name, work) =>
+    createLoop({
+      timers,
+      onError,
+      pass: (options) =>
+        tabs.withLock(`${name} ${userId}`, async () => {
+          await load();
+          return work(options);
+        }),
+    });
+  const changes = lane('send', sendAndPull);
+  const uploads = lane('upload', upload);
+
+  function send(options) {
+    uploads.run(options);
+    return changes.run(options).then(uploads.idle);
+  }
+
+  const writes = createWrites({ ...parts, outbox, photos });
+  const stored =
+    (write) =>
+    async (...args) => {
+      const result = await exclusively(() => write(...args));
+      send();
+      return result;
+    };
+
+  return {
+    userId,
+    store,
+    view,
+    reads,
+    photos,
+    load,
+    send,
+    writes: Object.fromEntries(
+      Object.entries(writes).map(([name, write]) => [name, stored(write)]),
+    ),
+    idle: () => Promise.resolve(changes.idle()).then(uploads.idle),
+
+    /** Resolves to whether the value was stored; it is shown either way. */
+    setLocal(name, value) {
+      local.stage(name, value);
+      return exclusively(() => local.save(name)).then(
+        () => true,
+        (error) => (onError(error), false),
+      );
+    },
+
+    /** Reads the device's copy. The server is needed only when there is no user in it. */
+    async open(user) {
+      await load();
+      if (user) await exclusively(() => confirmed.confirm('me', userId, user));
+      else if (!confirmed.rowsOf('me').has(userId)) await pullOne('me');
+    },
+
+    async tidy() {
+      await Promise.all([confirmed.dropOldShapes(), cache.dropOldShapes()]);
+      const { everRead } = store.getState();
+      if (everRead.bags && everRead.reviews) await photos.sweep();
+    },
+
+    close() {
+      closed = true;
+      changes.stop();
+      uploads.stop();
+      reads.queryClient.clear();
+    },
+
+    /** Removes what the server can give again. Unsent changes wait for this user to come back. */
+    forgetCopies: () => exclusively(() => Promise.all([disk.clear(ROWS), disk.clear(READ_CACHE)])),
+
+    erase: () => exclusively(() => photos.erase().then(() => disk.clear(''))),
+  };
+}

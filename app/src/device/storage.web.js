@@ -1,0 +1,11 @@
+import { createStore, delMany, getMany, keys, setMany } from 'idb-keyval';
+
+// AsyncStorage's web build uses localStorage, which years of brews would fill.
+const store = createStore('coffee-guide', 'values');
+
+export const storage = {
+  getAllKeys: () => keys(store),
+  multiGet: async (names) => (await getMany(names, store)).map((text, i) => [names[i], text]),
+  multiSet: (pairs) => setMany(pairs, store),
+  multiRemove: (names) => delMany(names, store),
+};

@@ -1,0 +1,3 @@
+import { singleTab } from '../data/singleTab';
+
+export const tabs = singleTab();

@@ -1,0 +1,9 @@
+import { useAccountState } from './useAccount';
+
+/** The user's own rows, newest first, with unsent changes laid over them. */
+export const useCollection = (collection) =>
+  useAccountState((state, view) => view.rows(state, collection));
+
+/** True while a device that has never read this collection is doing so: show skeleton rows. */
+export const useFirstLoad = (collection) =>
+  useAccountState((state) => !state.everRead[collection] && !state.syncTried);
