@@ -1,3 +1,6 @@
+import { radians } from '../common/geo.js';
+
+const METRES_PER_DEGREE = 111_195;
 const WALKING_M_PER_MINUTE = 80;
 const LONGEST_WALK_M = 3000;
 
@@ -14,3 +17,15 @@ export const walkText = (metres) =>
   metres > LONGEST_WALK_M
     ? null
     : `${Math.max(1, Math.round(metres / WALKING_M_PER_MINUTE))} min walk`;
+
+/** Brings a longitude, or a difference of two, into −180 to 180. */
+export const wrapLongitude = (lng) => lng - 360 * Math.round(lng / 360);
+
+/** The point a short way off, at a bearing in degrees clockwise from north. */
+export function pointFrom({ lat, lng }, metres, bearing) {
+  const degrees = metres / METRES_PER_DEGREE;
+  return {
+    lat: Math.max(-90, Math.min(90, lat + degrees * Math.cos(radians(bearing)))),
+    lng: wrapLongitude(lng + (degrees * Math.sin(radians(bearing))) / Math.cos(radians(lat))),
+  };
+}

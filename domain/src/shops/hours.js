@@ -1,8 +1,9 @@
+import { dayLabel } from '../common/days.js';
+
 const MINUTE_MS = 60_000;
 const DAY_MS = 86_400_000;
 const CLOSING_SOON_MS = 30 * MINUTE_MS;
 const WEEKDAYS = ['Sunday', 'Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday'];
-const MONTHS = ['Jan', 'Feb', 'Mar', 'Apr', 'May', 'Jun', 'Jul', 'Aug', 'Sep', 'Oct', 'Nov', 'Dec'];
 
 /** True, false, or null when unknown. A stored state is unknown once its next change has passed. */
 export const isOpen = ({ openNow, nextChange }, now) =>
@@ -28,13 +29,12 @@ function daysUntil(nextChange, now) {
 export const weekdayOf = (date) => WEEKDAYS[new Date(date).getUTCDay()];
 
 function momentText(nextChange, now) {
-  const wall = wallClock(nextChange);
-  const time = nextChange.slice(11, 16);
+  const [date, time] = [nextChange.slice(0, 10), nextChange.slice(11, 16)];
   const days = daysUntil(nextChange, now);
   if (days === 0) return time;
   if (days === 1) return `tomorrow ${time}`;
-  if (days < 7) return `${weekdayOf(wall).slice(0, 3)} ${time}`;
-  return `${wall.getUTCDate()} ${MONTHS[wall.getUTCMonth()]}`;
+  if (days < 7) return `${weekdayOf(date).slice(0, 3)} ${time}`;
+  return dayLabel(date, date);
 }
 
 /** "Open until 18:00", "Closed · opens tomorrow 08:00", in the shop's own time. Null when unknown. */

@@ -2,10 +2,9 @@ import * as z from 'zod';
 import { between, day, latitude, longitude } from '../common/fields.js';
 import { fold } from '../common/text.js';
 import { metresBetween } from '../common/geo.js';
+import { DEFAULT_RADIUS_M, MAX_RADIUS_M } from '../limits.js';
 import { TRAITS } from './schema.js';
 
-export const NEARBY_RADIUS_M = 3000;
-export const MAX_RADIUS_M = 25_000;
 export const DUPLICATE_RADIUS_M = 30;
 
 /** What the open map says that a café has. */
@@ -53,7 +52,7 @@ export const nearbyQuery = z.object({
   lat: queryNumber(latitude),
   lng: queryNumber(longitude),
   radius: queryNumber(between(1, MAX_RADIUS_M, `Radius 1–${MAX_RADIUS_M} m`)).default(
-    NEARBY_RADIUS_M,
+    DEFAULT_RADIUS_M,
   ),
 });
 

@@ -1,0 +1,60 @@
+import { randomUUID } from 'node:crypto';
+import { boundsAround } from '@coffee-guide/domain/common/geo';
+
+// The map is a grid of squares about 2.8 km tall. A cell is the unit of indexing, caching and locking.
+const CELLS_PER_DEGREE = 40;
+const CELLS_PER_ROW = 360 * CELLS_PER_DEGREE + 1;
+const ROWS_PER_STATEMENT = 250;
+
+const rowOf = (lat) => Math.floor((lat + 90) * CELLS_PER_DEGREE);
+const columnOf = (lng) => Math.floor((lng + 180) * CELLS_PER_DEGREE);
+
+export const cellOf = ({ lat, lng }) => rowOf(lat) * CELLS_PER_ROW + columnOf(lng);
+
+/** The `[first, last]` runs of cells that cover a circle. */
+function cellRuns(centre, radiusM) {
+  const { south, north, lngRanges } = boundsAround(centre, radiusM);
+  const runs = [];
+  for (let row = rowOf(south); row <= rowOf(north); row++) {
+    for (const range of lngRanges)
+      runs.push(range.map((lng) => row * CELLS_PER_ROW + columnOf(lng)));
+  }
+  return runs;
+}
+
+/** Every cell that a small circle touches. */
+export function cellsAround(centre, radiusM) {
+  const cells = [];
+  for (const [first, last] of cellRuns(centre, radiusM)) {
+    for (let cell = first; cell <= last; cell++) cells.push(cell);
+  }
+  return cells;
+}
+
+/** A `where` for the rows whose `cell` a circle touches. */
+export const inCellsAround = (centre, radiusM) => (eb) =>
+  eb.or(cellRuns(centre, radiusM).map(([first, last]) => eb.between('cell', first, last)));
+
+/** Runs a query for each slice of a long list, and joins the results. */
+export async function inSlices(values, query) {
+  const results = [];
+  for (let start = 0; start < values.length; start += ROWS_PER_STATEMENT) {
+    results.push(await query(values.slice(start, start + ROWS_PER_STATEMENT)).execute());
+  }
+  return results.flat();
+}
+
+/**
+ * Gives the cells a new version, and holds them until the transaction ends. Every writer takes its
+ * cells in ascending order before it touches a shop, so no two wait for each other.
+ */
+export async function claimCells(trx, cells) {
+  const version = randomUUID();
+  const ascending = [...new Set(cells)].sort((a, b) => a - b);
+  await inSlices(ascending, (slice) =>
+    trx
+      .insertInto('shopCells')
+      .values(slice.map((cell) => ({ cell, version })))
+      .onConflict((conflict) => conflict.column('cell').doUpdateSet({ version })),
+  );
+}

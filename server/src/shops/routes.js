@@ -1,0 +1,40 @@
+import * as z from 'zod';
+import { listOf, uuid } from '@coffee-guide/domain/common/fields';
+import { shopInput } from '@coffee-guide/domain/shops/schema';
+import { nearbyQuery, shop, shopDetail } from '@coffee-guide/domain/shops/shop';
+import { notFound } from '../http/refusals.js';
+import { openNearby } from './nearby.js';
+import { weekOf } from './openingHours.js';
+import { addShop, findShop, presentShop } from './store.js';
+
+const params = z.object({ id: uuid });
+
+export default async function shopRoutes(app) {
+  const shopsAround = openNearby(app.db);
+
+  function withWeek(row) {
+    const now = +app.now();
+    return { ...presentShop(row, now), week: weekOf(row, now) };
+  }
+
+  app.get(
+    '/shops',
+    { schema: { querystring: nearbyQuery, response: { 200: listOf(shop) } } },
+    async ({ query }, reply) => {
+      const json = await shopsAround(query, query.radius, +app.now());
+      return reply.type('application/json; charset=utf-8').send(json);
+    },
+  );
+
+  app.get('/shops/:id', { schema: { params, response: { 200: shopDetail } } }, async (request) => {
+    const row = await findShop(app.db, request.params.id);
+    if (!row) throw notFound('That café');
+    return withWeek(row);
+  });
+
+  app.put(
+    '/shops/:id',
+    { schema: { params, body: shopInput, response: { 200: shopDetail } } },
+    async (request) => withWeek(await addShop(app.db, { id: request.params.id, ...request.body })),
+  );
+}
