@@ -1,0 +1,130 @@
+import * as z from 'zod';
+import { listOf, uuid } from '@coffee-guide/domain/common/fields';
+import { followCounts, person } from '@coffee-guide/domain/social/schema';
+import { statusOfNewFollow } from '@coffee-guide/domain/social/visibility';
+import { pageOf, pageQuery } from '../db/paging.js';
+import { invalid, notFound } from '../http/refusals.js';
+import { findPerson, seenBy, selectPeople } from './visibility.js';
+
+const params = z.object({ userId: uuid });
+const noContent = { 204: z.undefined() };
+
+export default async function followRoutes(app) {
+  const { db, events } = app;
+  const announce = (follow) => events.publish('follows-changed', follow);
+
+  function listRoute(path, { mine, theirs, statuses }) {
+    const schema = { querystring: pageQuery, response: { 200: listOf(person) } };
+    app.get(path, { schema }, async ({ user, query }) => {
+      const people = selectPeople(db, user.id)
+        .innerJoin('follows', `follows.${theirs}`, 'users.id')
+        .select(['follows.createdAt', `follows.${theirs}`])
+        .where(`follows.${mine}`, '=', user.id)
+        .where('follows.status', 'in', statuses);
+      const page = await pageOf(people, {
+        ...query,
+        by: ['follows.createdAt', `follows.${theirs}`],
+      });
+      return { ...page, items: page.items.map(seenBy(user.id)) };
+    });
+  }
+  const incoming = { mine: 'followeeId', theirs: 'followerId' };
+  listRoute('/follows', {
+    mine: 'followerId',
+    theirs: 'followeeId',
+    statuses: ['accepted', 'pending'],
+  });
+  listRoute('/follows/followers', { ...incoming, statuses: ['accepted'] });
+  listRoute('/follows/requests', { ...incoming, statuses: ['pending'] });
+
+  app.get('/follows/counts', { schema: { response: { 200: followCounts } } }, async ({ user }) => {
+    const count = (side, status) =>
+      db
+        .selectFrom('follows')
+        .select(db.fn.countAll().as('count'))
+        .where(side, '=', user.id)
+        .where('status', '=', status);
+    return db
+      .selectNoFrom([
+        count('followeeId', 'accepted').as('followers'),
+        count('followerId', 'accepted').as('following'),
+        count('followeeId', 'pending').as('requests'),
+      ])
+      .executeTakeFirst();
+  });
+
+  app.put(
+    '/follows/:userId',
+    { schema: { params, response: { 200: person } } },
+    async ({ user, params: { userId } }) => {
+      if (userId === user.id) throw invalid({ userId: 'You cannot follow yourself' });
+      if (!user.displayName)
+        throw invalid({ displayName: 'Choose your name before you follow anyone' });
+      const followee = await findPerson(db, user.id, userId);
+      if (!followee) throw notFound('That person');
+
+      const follow = { followerId: user.id, followeeId: userId };
+      const added = await db
+        .insertInto('follows')
+        .values({
+          ...follow,
+          status: statusOfNewFollow(followee),
+          createdAt: app.now().toISOString(),
+        })
+        .onConflict((conflict) => conflict.doNothing())
+        .executeTakeFirst();
+      if (added.numInsertedOrUpdatedRows) await announce(follow);
+      return findPerson(db, user.id, userId);
+    },
+  );
+
+  app.put(
+    '/follows/followers/:userId',
+    { schema: { params, response: { 200: person } } },
+    async ({ user, params: { userId } }) => {
+      const follow = { followerId: userId, followeeId: user.id };
+      const { numUpdatedRows } = await db
+        .updateTable('follows')
+        .set({ status: 'accepted' })
+        .where((eb) => eb.and(follow))
+        .executeTakeFirst();
+      if (!numUpdatedRows) throw notFound('That request');
+      await announce(follow);
+      return findPerson(db, user.id, userId);
+    },
+  );
+
+  function removalRoute(path, followOf) {
+    app.delete(path, { schema: { params, response: noContent } }, async (request, reply) => {
+      const follow = followOf(request.user.id, request.params.userId);
+      const { numDeletedRows } = await db
+        .deleteFrom('follows')
+        .where((eb) => eb.and(follow))
+        .executeTakeFirst();
+      if (numDeletedRows) await announce(follow);
+      return reply.code(204).send();
+    });
+  }
+  removalRoute('/follows/:userId', (followerId, followeeId) => ({ followerId, followeeId }));
+  removalRoute('/follows/followers/:userId', (followeeId, followerId) => ({
+    followerId,
+    followeeId,
+  }));
+
+  // A public account has no requests: those that were waiting become followers.
+  events.subscribe('user-changed', async ({ userId }) => {
+    const isPublic = db
+      .selectFrom('users')
+      .select('id')
+      .where('id', '=', userId)
+      .where('privacy', '=', 'public');
+    const accepted = await db
+      .updateTable('follows')
+      .set({ status: 'accepted' })
+      .where('followeeId', 'in', isPublic)
+      .where('status', '=', 'pending')
+      .returning(['followerId', 'followeeId'])
+      .execute();
+    for (const follow of accepted) await announce(follow);
+  });
+}

@@ -1,0 +1,49 @@
+import { HOUSE_AUTHOR, readingMinutes } from '@coffee-guide/domain/hub/rules';
+import { lock } from '../db/lock.js';
+import { forbidden } from '../http/refusals.js';
+
+export const selectPosts = (db) =>
+  db
+    .selectFrom('posts')
+    .leftJoin('users', 'users.id', 'posts.authorId')
+    .select(['posts.id', 'authorId', 'kind', 'topic', 'title', 'videoUrl', 'status'])
+    .select(['readingMinutes', 'publishedAt', 'posts.updatedAt'])
+    .select((eb) => eb.fn.coalesce('displayName', eb.val(HOUSE_AUTHOR)).as('authorName'));
+
+export const findPost = (db, id) =>
+  selectPosts(db).select('bodyMarkdown').where('posts.id', '=', id).executeTakeFirst();
+
+export const lockPost = (trx, id) => lock(trx, `post:${id}`);
+
+/** Creates or replaces the author's post. Editing lifts no hide and keeps the first publishing date. */
+export async function savePost(trx, { id, authorId, input, now }) {
+  await lockPost(trx, id);
+  const before = await findPost(trx, id);
+  if (before && before.authorId !== authorId) throw forbidden('Only its author can change a post');
+
+  const updatedAt = now.toISOString();
+  const fields = {
+    ...input,
+    status: before?.status === 'hidden' ? 'hidden' : input.status,
+    readingMinutes: readingMinutes(input.bodyMarkdown),
+    publishedAt: before?.publishedAt ?? (input.status === 'published' ? updatedAt : null),
+    updatedAt,
+  };
+  if (before) await trx.updateTable('posts').set(fields).where('id', '=', id).execute();
+  else
+    await trx
+      .insertInto('posts')
+      .values({ id, authorId, ...fields })
+      .execute();
+  return findPost(trx, id);
+}
+
+export async function setPostHidden(trx, id, hidden) {
+  await lockPost(trx, id);
+  const update = trx.updateTable('posts').where('id', '=', id);
+  await (
+    hidden
+      ? update.set({ status: 'hidden' })
+      : update.set({ status: 'published' }).where('status', '=', 'hidden')
+  ).execute();
+}

@@ -1,0 +1,29 @@
+/** A user's follows, posts, expert application and reports, for the export of their account. */
+export async function exportCommunity(db, userId) {
+  const follows = (mine, theirs) =>
+    db
+      .selectFrom('follows')
+      .innerJoin('users', 'users.id', theirs)
+      .select(['users.id as userId', 'displayName', 'status', 'follows.createdAt'])
+      .where(mine, '=', userId)
+      .execute();
+  return {
+    following: await follows('followerId', 'followeeId'),
+    followers: await follows('followeeId', 'followerId'),
+    posts: await db.selectFrom('posts').selectAll().where('authorId', '=', userId).execute(),
+    expertApplications: await db
+      .selectFrom('expertApplications')
+      .selectAll()
+      .where('userId', '=', userId)
+      .execute(),
+    reports: await db
+      .selectFrom('reports')
+      .select(['id', 'targetType', 'targetId', 'reason', 'status', 'createdAt'])
+      .where('reporterId', '=', userId)
+      .execute(),
+  };
+}
+
+/** Call before deleting the user. Their reports stay in the queue, without their name or words. */
+export const forgetReportReasons = (trx, userId) =>
+  trx.updateTable('reports').set({ reason: '' }).where('reporterId', '=', userId).execute();

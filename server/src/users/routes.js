@@ -1,0 +1,73 @@
+import * as z from 'zod';
+import { latitude, listOf, longitude, text, uuid } from '@coffee-guide/domain/common/fields';
+import { person, profile, topBrewer } from '@coffee-guide/domain/social/schema';
+import { findPerson } from '../follows/visibility.js';
+import { invalid, notFound } from '../http/refusals.js';
+import { searchPeople } from './search.js';
+import { topBrewers } from './topBrewers.js';
+
+const degrees = (range) =>
+  z.string().trim().min(1, 'Give a number').transform(Number).pipe(range).optional();
+
+function statsOf(db, userId) {
+  const count = (table, filter) =>
+    db
+      .selectFrom(table)
+      .select(db.fn.countAll().as('count'))
+      .where((eb) => eb.and(filter));
+  return db
+    .selectNoFrom([
+      count('follows', { followeeId: userId, status: 'accepted' }).as('followers'),
+      count('reviews', { userId, status: 'visible' }).as('reviews'),
+      count('brews', { userId }).as('brews'),
+      count('bags', { userId }).as('bags'),
+    ])
+    .executeTakeFirst();
+}
+
+function positionOf({ lat, lng }, user) {
+  if (lat != null && lng != null) return { lat, lng };
+  if (lat == null && lng == null && user.homeLat != null && user.homeLng != null) {
+    return { lat: user.homeLat, lng: user.homeLng };
+  }
+  throw invalid({ [lat == null ? 'lat' : 'lng']: 'Give both lat and lng, or set a home city' });
+}
+
+export default async function userRoutes(app) {
+  const { db } = app;
+
+  app.get(
+    '/users',
+    {
+      schema: {
+        querystring: z.object({ q: text(100, 'A search').default('') }),
+        response: { 200: listOf(person) },
+      },
+    },
+    async ({ user, query }) => ({ items: await searchPeople(db, user.id, query.q), next: null }),
+  );
+
+  app.get(
+    '/users/:userId',
+    { schema: { params: z.object({ userId: uuid }), response: { 200: profile } } },
+    async ({ user, params }) => {
+      const found = await findPerson(db, user.id, params.userId);
+      if (!found) throw notFound('That person');
+      return { ...found, stats: found.visible ? await statsOf(db, found.id) : null };
+    },
+  );
+
+  app.get(
+    '/top-brewers',
+    {
+      schema: {
+        querystring: z.object({ lat: degrees(latitude), lng: degrees(longitude) }),
+        response: { 200: listOf(topBrewer) },
+      },
+    },
+    async ({ user, query }) => ({
+      items: await topBrewers(db, user.id, positionOf(query, user), app.now()),
+      next: null,
+    }),
+  );
+}
