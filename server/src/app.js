@@ -1,5 +1,6 @@
 import { fileURLToPath } from 'node:url';
 import autoload from '@fastify/autoload';
+import compress from '@fastify/compress';
 import multipart from '@fastify/multipart';
 import Fastify from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
@@ -9,12 +10,29 @@ import { openSessions, requireSessions } from './auth/sessions.js';
 import { openDatabase } from './db/open.js';
 import { openEvents } from './events.js';
 import { handleError } from './http/errors.js';
+import { addSecurityHeaders } from './http/headers.js';
 import { loggerOptions } from './http/logging.js';
+import { describeRoutes } from './http/openapi.js';
 import { limitRates } from './http/rates.js';
+import { serveWebApp } from './http/web.js';
+
+/** Many HTTP clients name a content type on every write, also on one with no body. */
+function ignoreTypeOfEmptyBody({ headers }, reply, done) {
+  if (!Number(headers['content-length']) && !headers['transfer-encoding']) {
+    delete headers['content-type'];
+  }
+  done();
+}
 
 async function api(app) {
+  app.addHook('onRequest', ignoreTypeOfEmptyBody);
+  app.addHook('onRequest', async (request, reply) => {
+    reply.header('cache-control', 'no-store');
+  });
   requireSessions(app);
   await limitRates(app);
+  await app.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });
+  await describeRoutes(app);
   await app.register(multipart, {
     limits: { fileSize: MAX_PHOTO_BYTES, files: 1, fields: 4, fieldSize: 200 },
   });
@@ -27,13 +45,22 @@ async function api(app) {
   });
 }
 
+function refuseUnsafeProduction(config, demo) {
+  if (demo) throw new Error('The demo lets anyone in, so it does not run in production.');
+  if (!config.smtpUrl) throw new Error('Set SMTP_URL: in production, sign-in codes go by mail.');
+}
+
 /** The whole server, ready but not listening. `print` takes lines meant for the operator. */
 export async function buildApp(config, options = {}) {
-  const { now = () => new Date(), print = console.log, logStream } = options;
+  const { now = () => new Date(), print = console.log, logStream, demo } = options;
+  if (config.production) refuseUnsafeProduction(config, demo);
   const app = Fastify({
     logger: loggerOptions(config, logStream),
     bodyLimit: MAX_BODY_BYTES,
     pluginTimeout: 120_000,
+    requestTimeout: 120_000,
+    trustProxy: config.trustProxy,
+    frameworkErrors: handleError,
   });
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
@@ -51,6 +78,10 @@ export async function buildApp(config, options = {}) {
   app.decorate('sessions', await openSessions(app));
   await appointModerators(db, config.moderatorEmails);
 
+  if (demo) await (await import('./demo/index.js')).addDemo(app);
+
+  addSecurityHeaders(app);
+  await serveWebApp(app);
   await app.register(api, { prefix: '/api' });
   await app.ready();
   return app;

@@ -28,6 +28,16 @@ const json = (schema) =>
     })
     .pipe(schema);
 
+const proxyAddress = z
+  .string()
+  .trim()
+  .pipe(
+    z.union(
+      [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.enum(['loopback', 'uniquelocal'])],
+      'must be the address or range of the proxy, or "loopback"',
+    ),
+  );
+
 const oidcProvider = z.looseObject({ id: z.string(), name: z.string(), issuer: webUrl });
 
 const settings = z.object({
@@ -35,7 +45,7 @@ const settings = z.object({
   PORT: z.coerce.number('must be a port number').int().min(0).max(65_535).default(3000),
   HOST: z.string().default('127.0.0.1'),
   PUBLIC_URL: webUrl.optional(),
-  TRUST_PROXY: z.string().optional(),
+  TRUST_PROXY: commaSeparated(proxyAddress).optional(),
   DATA_DIR: folder.prefault('data'),
   WEB_DIR: folder.default(BUILT_WEB_APP),
   DATABASE_URL: z

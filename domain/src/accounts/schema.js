@@ -58,3 +58,12 @@ export const account = z.object({
 });
 
 export const session = z.object({ token: z.string(), user: account });
+
+export const city = z.object({
+  id: z.string(),
+  name: z.string(),
+  region: z.string().optional(),
+  country: z.string(),
+  lat: z.number(),
+  lng: z.number(),
+});

@@ -1,0 +1,44 @@
+#!/usr/bin/env node
+import { program } from 'commander';
+import { readConfig } from '../server/src/config.js';
+import { VERSION } from '../server/src/version.js';
+
+const SETTINGS_HELP = `
+Settings come from the environment; docs/server.md lists them all.
+  PORT, HOST        where to listen (3000, 127.0.0.1)
+  DATA_DIR          the SQLite file and the photos (./data)
+  DATABASE_URL      use PostgreSQL in place of SQLite
+  SMTP_URL          the mail server for sign-in codes (unset: they are printed)
+  MODERATOR_EMAILS  comma-separated`;
+
+// Each command loads only its own code, so that it starts quickly.
+const run =
+  (file, name) =>
+  async (...args) => {
+    const command = (await import(`../server/src/commands/${file}.js`))[name];
+    await command(readConfig(), ...args.slice(0, -2));
+  };
+
+program
+  .name('coffee-guide')
+  .description('Find and review cafés, brew well at home, scan a bag and learn your own taste.')
+  .version(VERSION)
+  .showHelpAfterError()
+  .addHelpText('afterAll', SETTINGS_HELP);
+
+program
+  .command('start', { isDefault: true })
+  .description('serve the app and its API')
+  .action(run('serve', 'serve'));
+
+program
+  .command('demo')
+  .description('serve with a fixed user and sample content, keeping nothing')
+  .action(run('serve', 'serveDemo'));
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  console.error(error.message || error);
+  process.exitCode = 1;
+}

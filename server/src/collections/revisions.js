@@ -1,0 +1,25 @@
+import { randomUUID } from 'node:crypto';
+
+// A revision is random, not a counter, so none comes round again after a backup is restored.
+const etagOf = (revision) => `W/"${revision}"`;
+
+export async function currentEtag(db, userId, collection) {
+  const row = await db
+    .selectFrom('revisions')
+    .select('revision')
+    .where('userId', '=', userId)
+    .where('collection', '=', collection)
+    .executeTakeFirst();
+  return etagOf(row?.revision ?? userId);
+}
+
+/** Marks collections as changed, and gives their new ETag. */
+export async function revise(trx, userId, collections) {
+  const revision = randomUUID();
+  await trx
+    .insertInto('revisions')
+    .values(collections.map((collection) => ({ userId, collection, revision })))
+    .onConflict((conflict) => conflict.columns(['userId', 'collection']).doUpdateSet({ revision }))
+    .execute();
+  return etagOf(revision);
+}

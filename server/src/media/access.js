@@ -1,0 +1,3 @@
+export async function canSeePhoto(db, viewer, { userId }) {
+  return viewer.id === userId;
+}
