@@ -51,22 +51,31 @@ export function createAccount(userId, { api, storage, files, tabs, timers, newId
   const aliases = createLocalValues({ ...parts, field: 'aliases' });
   const cache = createReadCache(parts);
   const reads = createReads({ ...parts, cache });
-  const sendAll = createSender({ ...parts, outbox, confirmed, photos, aliases });
 
-  const load = () =>
-    tabs.withLock(`store ${userId}`, async () => {
-      const [entries] = await Promise.all([
-        outbox.read(),
-        local.load(),
-        aliases.load(),
-        photos.load(),
-      ]);
-      store.setState({ ...(await confirmed.read()), outbox: entries });
-    });
+  async function reload() {
+    const keys = await disk.keys('');
+    const loads = [confirmed, local, aliases, photos].map((part) => part.load(keys));
+    await Promise.all(loads);
+    // Last, so that a write which another tab has sent is never missing from both.
+    await outbox.load(keys);
+  }
+  const load = () => tabs.withLock(`store ${userId}`, reload);
+
+  const sendAll = createSender({
+    ...parts,
+    api,
+    outbox,
+    confirmed,
+    photos,
+    aliases,
+    reload,
+    isClosed: () => closed,
+  });
 
   async function pullOne(collection) {
-    const { rows, pages } = await pull(collection, { request, confirmed });
-    await exclusively(() => !closed && confirmed.replace(collection, rows, pages));
+    const list = await pull(request, collection, confirmed.etagOf(collection));
+    if (!list) return;
+    await exclusively(() => !closed && confirmed.replace(collection, list.items, list.etag));
   }
 
   async function settle(paths) {
@@ -91,7 +100,7 @@ export function createAccount(userId, { api, storage, files, tabs, timers, newId
       const failed = pulls.filter(({ status }) => status === 'rejected');
       failed.forEach(({ reason }) => onError(reason));
       if (failed.length > 0) return { done: false };
-      uploads.run();
+      if (photos.missingFromShelf().length > 0) uploads.wake();
       return result;
     } finally {
       store.setState({ syncTried: true });
@@ -112,7 +121,7 @@ export function createAccount(userId, { api, storage, files, tabs, timers, newId
       onError,
       pass: (options) =>
         tabs.withLock(`${name} ${userId}`, async () => {
-          await load();
+          if (tabs.shared) await load();
           return work(options);
         }),
     });
@@ -120,7 +129,7 @@ export function createAccount(userId, { api, storage, files, tabs, timers, newId
   const uploads = lane('upload', upload);
 
   function send(options) {
-    uploads.run(options);
+    if (outbox.entries().some(isUpload)) uploads.run(options);
     return changes.run(options).then(uploads.idle);
   }
 
@@ -141,6 +150,7 @@ export function createAccount(userId, { api, storage, files, tabs, timers, newId
     photos,
     load,
     send,
+    keepTrying: changes.wake,
     writes: Object.fromEntries(
       Object.entries(writes).map(([name, write]) => [name, stored(write)]),
     ),

@@ -28,6 +28,9 @@ export function createAccountStorage(storage, userId) {
     return names.map((name) => [name, found.get(root + name)]).filter(([, text]) => text != null);
   }
 
+  /** The values under a prefix, out of a listing from `keys`. */
+  const getUnder = (prefix, listed) => get(listed.filter((key) => key.startsWith(prefix)));
+
   async function remove(names) {
     if (names.length > 0) await storage.multiRemove(names.map((name) => root + name));
   }
@@ -48,5 +51,5 @@ export function createAccountStorage(storage, userId) {
     }
   }
 
-  return { keys, get, getAll: async (prefix) => get(await keys(prefix)), set, save, remove, clear };
+  return { keys, get, getUnder, set, save, remove, clear };
 }

@@ -1,8 +1,10 @@
 import { profileInput } from '@coffee-guide/domain/accounts/schema';
 import { ratioOf } from '@coffee-guide/domain/brewing/ratio';
-import { brewInput, recipeInput } from '@coffee-guide/domain/brewing/schema';
+import { brewInput, recipeInput, recipeProblems } from '@coffee-guide/domain/brewing/schema';
+import { latestToday } from '@coffee-guide/domain/common/days';
 import { withCuppingTotal } from '@coffee-guide/domain/flavor/schema';
 import { reportInput } from '@coffee-guide/domain/moderation/schema';
+import { bagProblems } from '@coffee-guide/domain/shelf/rules';
 import { bagInput } from '@coffee-guide/domain/shelf/schema';
 import { offeringInput, reviewInput, shopInput } from '@coffee-guide/domain/shops/schema';
 import * as z from 'zod';
@@ -19,6 +21,7 @@ const TASTINGS = ['/fingerprint', '/me', '/users', '/top-brewers'];
  * - `keyedBy`: the field that names a row, when it is not `id`.
  * - `patches`: an edit sends only its changed fields. Otherwise it sends the row again.
  * - `stamps`: times that the device fills in. The last one orders the rows, newest first.
+ * - `problems`: the rules that span fields or need the date, as messages by field.
  * - `links`: fields that name a row of another collection, which has to be sent first.
  * - `shared`: screens show these rows among other people's, read from the server.
  * - `refreshes`: the server reads that a confirmed write makes out of date.
@@ -45,6 +48,7 @@ export const COLLECTIONS = {
     schema: bagInput,
     list: '/bags',
     url: under('/bags'),
+    problems: (bag, now) => bagProblems(bag, latestToday(now)),
     patches: true,
     stamps: ['createdAt'],
     refreshes: TASTINGS,
@@ -56,6 +60,7 @@ export const COLLECTIONS = {
     patches: true,
     stamps: ['createdAt'],
     links: { bagId: 'bags' },
+    problems: recipeProblems,
     derive: (row) => ({ ...row, ratio: ratioOf(row) }),
     refreshes: [],
   },

@@ -5,12 +5,11 @@ import { KEPT_COLLECTIONS, keyOf } from './collections.js';
 export const ROWS = 'rows/';
 // Raise this when the shape of a row changes: the old copy is dropped and read again.
 const CURRENT = `${ROWS}1/`;
-const REVISION = `${CURRENT}revision`;
 const CHUNKS = 64;
 
 const chunkOf = (id) => (parseInt(id.slice(-2), 16) || 0) % CHUNKS;
-const chunkKey = (collection, chunk) => `${CURRENT}${collection}/chunk/${chunk}`;
-const pageKey = (collection, index) => `${CURRENT}${collection}/page/${index}`;
+const chunksOf = (collection) => `${CURRENT}${collection}/`;
+const headKey = (collection) => `${CURRENT}${collection}.head`;
 
 export const noRows = () => Object.fromEntries(KEPT_COLLECTIONS.map((name) => [name, new Map()]));
 
@@ -25,79 +24,84 @@ function reconcile(known, fresh) {
 }
 
 /**
- * The user's own rows as the server last gave them. They are spread over chunks by id, so that a
- * save rewrites one small value. Each page of the server's list is remembered by its ETag and ids.
+ * The user's own rows as the server last gave them, spread over chunks by id so that a save
+ * rewrites one small value. A collection's head holds the server's ETag, a count that shows whether
+ * every chunk is there, and a revision by which another tab notices a change.
  */
 export function createConfirmedRows({ disk, store, newId }) {
-  let revision = null;
-  let pages = {};
+  const heads = {};
   const rowsOf = (collection) => store.getState().rows[collection];
-  const pagesOf = (collection) => pages[collection] ?? [];
 
-  async function write(collection, fresh, freshPages) {
-    const { rows, changed } = reconcile(rowsOf(collection), fresh);
-    const known = pagesOf(collection);
-    const changedPages = freshPages.flatMap((page, index) =>
-      dequal(page, known[index]) ? [] : [[pageKey(collection, index), page]],
-    );
-    if (changed.length + changedPages.length === 0) return;
-
-    const chunks = new Map(changed.map((id) => [chunkOf(id), []]));
-    for (const [id, row] of rows) chunks.get(chunkOf(id))?.push(row);
-    const nextRevision = newId();
-    const values = [
-      ...[...chunks].map(([chunk, members]) => [chunkKey(collection, chunk), members]),
-      ...changedPages,
-      [REVISION, nextRevision],
-    ];
-    await disk.save(values.map(([key, value]) => [key, JSON.stringify(value)]));
-    revision = nextRevision;
-    pages = { ...pages, [collection]: freshPages };
+  function show(collection, rows, head) {
+    heads[collection] = head;
     store.setState((state) => ({
       rows: { ...state.rows, [collection]: rows },
-      everRead: { ...state.everRead, [collection]: freshPages.length > 0 },
+      everRead: { ...state.everRead, [collection]: !!head?.whole },
     }));
+  }
+
+  async function write(collection, { rows, changed }, { etag, whole }) {
+    const chunks = new Map(changed.map((id) => [chunkOf(id), []]));
+    for (const [id, row] of rows) chunks.get(chunkOf(id))?.push(row);
+    const head = { etag, whole, count: rows.size, revision: newId() };
+    const values = [...chunks].map(([chunk, members]) => [chunksOf(collection) + chunk, members]);
+    // The head goes last, as not every platform writes several values as one.
+    values.push([headKey(collection), head]);
+    await disk.save(values.map(([key, value]) => [key, JSON.stringify(value)]));
+    show(collection, rows, head);
+  }
+
+  async function read(collection, head, keys) {
+    const fresh = new Map();
+    for (const [, text] of await disk.getUnder(chunksOf(collection), keys)) {
+      const chunk = parseStored(text);
+      if (Array.isArray(chunk)) chunk.forEach((row) => fresh.set(keyOf(collection, row), row));
+    }
+    const intact = head?.count === fresh.size;
+    const { rows } = reconcile(rowsOf(collection), fresh);
+    show(collection, rows, intact ? head : { revision: head?.revision });
   }
 
   return {
     rowsOf,
-    pagesOf,
-    replace: write,
+    etagOf: (collection) => heads[collection]?.etag,
 
-    /** Takes in the server's answer to one write. Without a row, it was deleted. */
-    confirm(collection, id, row) {
-      const fresh = new Map(rowsOf(collection));
-      if (row) fresh.set(id, row);
-      else fresh.delete(id);
-      // The page's ETag no longer describes what is stored.
-      const unsure = (page) => (page.ids.includes(id) ? { ...page, etag: null } : page);
-      return write(collection, fresh, pagesOf(collection).map(unsure));
+    /** Takes in a whole list from the server. */
+    async replace(collection, items, etag) {
+      const fresh = new Map(items.map((row) => [keyOf(collection, row), row]));
+      const result = reconcile(rowsOf(collection), fresh);
+      const head = heads[collection];
+      if (result.changed.length === 0 && head?.whole && head.etag === etag) return;
+      await write(collection, result, { etag, whole: true });
     },
 
-    /** The state to show, or nothing when storage is as this tab left it. */
-    async read() {
-      const [[, storedRevision] = []] = await disk.get([REVISION]);
-      if (revision && parseStored(storedRevision) === revision) return {};
+    /**
+     * Takes in the server's answer to one write; without a row, it was deleted. When this copy was
+     * current `before` the write, it is current `after` it and need not be read again.
+     */
+    confirm(collection, id, row, { before, after } = {}) {
+      const { etag, whole } = heads[collection] ?? {};
+      const rows = new Map(rowsOf(collection));
+      if (row) rows.set(id, row);
+      else rows.delete(id);
+      const current = etag && etag === before;
+      return write(
+        collection,
+        { rows, changed: [id] },
+        { etag: current ? after : undefined, whole },
+      );
+    },
 
-      const fresh = noRows();
-      const freshPages = {};
-      for (const [key, text] of await disk.getAll(CURRENT)) {
-        const [collection, kind, index] = key.slice(CURRENT.length).split('/');
-        const value = parseStored(text);
-        if (kind === 'page' && Array.isArray(value?.ids)) {
-          (freshPages[collection] ??= [])[index] = value;
-        } else if (kind === 'chunk' && Array.isArray(value)) {
-          for (const row of value) fresh[collection].set(keyOf(collection, row), row);
-        }
-      }
-      revision = parseStored(storedRevision);
-      pages = freshPages;
-      const each = (valueOf) =>
-        Object.fromEntries(KEPT_COLLECTIONS.map((name) => [name, valueOf(name)]));
-      return {
-        rows: each((name) => reconcile(rowsOf(name), fresh[name]).rows),
-        everRead: each((name) => name in pages),
-      };
+    /** Reads the collections that are not as this tab left them. */
+    async load(keys) {
+      const stored = new Map(await disk.get(KEPT_COLLECTIONS.map(headKey)));
+      await Promise.all(
+        KEPT_COLLECTIONS.map((collection) => {
+          const head = parseStored(stored.get(headKey(collection)));
+          const same = collection in heads && heads[collection].revision === head?.revision;
+          return same || read(collection, head, keys);
+        }),
+      );
     },
 
     dropOldShapes: async () =>

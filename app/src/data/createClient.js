@@ -66,7 +66,7 @@ export function createClient({
       const shown = store.getState().account;
       if (online) shown?.reads.retryFailed();
       // The loop keeps trying, and so finds out when the server is back.
-      else shown?.send();
+      else shown?.keepTrying();
     },
   });
 

@@ -31,8 +31,8 @@ export function createLocalValues({ disk, store, field }) {
     },
 
     /** Takes in what storage holds, keeping values that are still on their way there. */
-    async load() {
-      const pairs = await disk.getAll(prefix);
+    async load(keys) {
+      const pairs = await disk.getUnder(prefix, keys);
       const stored = new Map(pairs.map(([key, text]) => [key.slice(prefix.length), text]));
       for (const name of new Set([...stored.keys(), ...texts.keys()])) {
         if (unsaved.has(name) || stored.get(name) === texts.get(name)) continue;

@@ -36,12 +36,15 @@ export function createLoop({ pass, timers, onError }) {
   function run(options) {
     if (stopped) return Promise.resolve();
     timers.clearTimeout(timer);
+    timer = undefined;
     wanted = { ...wanted, ...options };
     return (running ??= drain());
   }
 
   return {
     run,
+    /** Starts trying, unless it already is. */
+    wake: () => !running && timer === undefined && run(),
     idle: () => running,
     stop() {
       stopped = true;

@@ -41,9 +41,9 @@ export function createOutbox({ disk, store, newId, now }) {
     entries,
 
     /** An entry that this version cannot read stays in storage, untouched. */
-    async read() {
+    async load(keys) {
       const known = new Map(entries().map((entry) => [texts.get(entry), entry]));
-      const stored = (await disk.getAll(PREFIX)).flatMap(([, text]) => {
+      const stored = (await disk.getUnder(PREFIX, keys)).flatMap(([, text]) => {
         const entry = known.get(text) ?? storedEntry.safeParse(parseStored(text)).data;
         if (entry) texts.set(entry, text);
         return entry ?? [];
@@ -51,7 +51,7 @@ export function createOutbox({ disk, store, newId, now }) {
       inOrder(stored);
       const same =
         stored.length === entries().length && stored.every((entry, i) => entry === entries()[i]);
-      return same ? entries() : stored;
+      if (!same) store.setState({ outbox: stored });
     },
 
     entryFor(write) {

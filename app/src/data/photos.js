@@ -1,5 +1,5 @@
 import { photoKeysOf } from './collections.js';
-import { PlainError } from './errors.js';
+import { isRefusal, PlainError } from './errors.js';
 import { createLocalValues } from './localValues.js';
 
 // Long enough for a form that was left open with a new photo in it.
@@ -49,7 +49,10 @@ export function createPhotos({
   const keptName = (key, size) =>
     (size === 'thumb' ? [thumbOf(key), key] : [key, thumbOf(key)]).find(isKept);
 
+  const missingFromShelf = () => keysIn('bags').filter((key) => !keptName(key));
+
   return {
+    missingFromShelf,
     load: index.load,
     isKept,
     keysInUse,
@@ -79,11 +82,11 @@ export function createPhotos({
 
     /** Keeps a small copy of each bag's photo, so that the shelf is whole offline. */
     async keepShelf(shouldYield) {
-      for (const key of keysIn('bags').filter((each) => !keptName(each))) {
+      for (const key of missingFromShelf()) {
         if (shouldYield()) return;
         await download(key, 'thumb').catch((error) => {
           // The device that took it may not have uploaded it yet.
-          if (error.response?.status !== 404) throw error;
+          if (!isRefusal(error)) throw error;
         });
       }
     },

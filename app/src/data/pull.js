@@ -1,32 +1,21 @@
-import { COLLECTIONS, keyOf } from './collections.js';
+import { COLLECTIONS } from './collections.js';
 
-const okOrUnchanged = (status) => status === 200 || status === 304;
+/** One of the user's own collections as `{items, etag}`, or null when `etag` is still current. */
+export async function pull(request, collection, etag) {
+  const { list: url, patches } = COLLECTIONS[collection];
+  const { status, data, headers } = await request({
+    url,
+    headers: etag ? { 'If-None-Match': etag } : {},
+    validateStatus: (code) => code === 200 || code === 304,
+  });
+  if (status === 304) return null;
+  if (collection === 'me') return { items: [data], etag: headers.etag };
 
-/** Reads one of the user's own collections page by page, downloading only pages that changed. */
-export async function pull(collection, { request, confirmed }) {
-  const known = confirmed.rowsOf(collection);
-  const rows = new Map();
-  const pages = [];
-  let cursor = null;
-  do {
-    const last = confirmed.pagesOf(collection)[pages.length];
-    const intact = last?.etag && last.cursor === cursor && last.ids.every((id) => known.has(id));
-    const { status, data, headers } = await request({
-      url: COLLECTIONS[collection].list,
-      params: cursor ? { cursor } : undefined,
-      headers: intact ? { 'If-None-Match': last.etag } : {},
-      validateStatus: okOrUnchanged,
-    });
-    if (status === 304) {
-      last.ids.forEach((id) => rows.set(id, known.get(id)));
-      pages.push(last);
-    } else {
-      const items = collection === 'me' ? [data] : data.items;
-      const ids = items.map((row) => keyOf(collection, row));
-      ids.forEach((id, index) => rows.set(id, items[index]));
-      pages.push({ cursor, etag: headers.etag ?? null, next: data.next ?? null, ids });
-    }
-    cursor = pages.at(-1).next;
-  } while (cursor);
-  return { rows, pages };
+  const pages = [data];
+  while (pages.at(-1).next) {
+    pages.push((await request({ url, params: { cursor: pages.at(-1).next } })).data);
+  }
+  // Only for recipes, bags and brews does the first page's ETag speak for the later ones.
+  const coversAll = patches || pages.length === 1;
+  return { items: pages.flatMap((page) => page.items), etag: coversAll ? headers.etag : undefined };
 }

@@ -18,8 +18,17 @@ function nextToSend({ outbox, aliases }, wanted) {
   });
 }
 
+/** A delete that is repeated, or a create that is repeated after another device deleted the row. */
+const isAlreadyDeleted = ({ action, collection }, error) =>
+  action === 'remove'
+    ? isGone(error)
+    : action === 'create' && !!COLLECTIONS[collection].list && statusOf(error) === 410;
+
 /** Sends the outbox. Any step may be cut off and repeated. */
-export function createSender({ store, request, outbox, confirmed, photos, aliases, exclusively }) {
+export function createSender(parts) {
+  const { api, store, request, outbox, confirmed, photos, aliases, exclusively } = parts;
+  const { reload, isClosed, onError } = parts;
+
   async function requestFor({ collection, rowId, action, body }) {
     const { url, method = 'put' } = COLLECTIONS[collection];
     if (collection !== 'photos') {
@@ -32,7 +41,8 @@ export function createSender({ store, request, outbox, confirmed, photos, aliase
   }
 
   // The row is stored before its entry goes, so a crash between the two only repeats the write.
-  async function accept(entry, row) {
+  async function accept(entry, row, headers) {
+    if (isClosed()) return;
     const { collection, rowId } = entry;
     const { list, shared } = COLLECTIONS[collection];
     if (collection === 'shops' && row && row.id !== rowId) {
@@ -41,11 +51,9 @@ export function createSender({ store, request, outbox, confirmed, photos, aliase
     }
     if (list) {
       const id = row ? keyOf(collection, row) : realId(store.getState().aliases, collection, rowId);
-      await confirmed.confirm(
-        collection,
-        id,
-        row && { ...confirmed.rowsOf(collection).get(id), ...row },
-      );
+      const etags = { before: headers['x-etag-before'], after: headers['x-etag-after'] };
+      const known = confirmed.rowsOf(collection).get(id);
+      await confirmed.confirm(collection, id, row && { ...known, ...row }, etags);
     }
     await outbox.drop([entry], ({ settling }) =>
       shared ? { settling: [...settling, { ...entry, state: 'waiting' }] } : {},
@@ -54,37 +62,34 @@ export function createSender({ store, request, outbox, confirmed, photos, aliase
 
   const mark = (entry, changes) =>
     exclusively(async () => {
-      // It may have been discarded or replaced while it was on its way.
+      // Another tab may have discarded it while it was on its way.
+      await reload();
       const current = outbox.entries().find(({ id }) => id === entry.id);
       if (current) await outbox.put([{ ...current, ...changes }]);
     });
 
-  const serverIsUp = () =>
-    request({ url: '/health' }).then(
-      () => true,
-      () => false,
-    );
-
   /** Gives `sent`, `set aside`, `later` (try this one again) or `stop` (nothing can be sent now). */
   async function send(entry) {
-    const { collection, action } = entry;
-    let row;
+    let response;
     try {
-      const { data } = await request(await requestFor(entry));
-      if (action !== 'remove') row = data || undefined;
+      response = await request(await requestFor(entry));
     } catch (error) {
-      const ownRowIsGone = isGone(error) && COLLECTIONS[collection].patches;
-      const alreadyDeleted =
-        action === 'remove'
-          ? isGone(error)
-          : action === 'create' && ownRowIsGone && statusOf(error) === 410;
-      if (!alreadyDeleted) return handleFailure(entry, error, ownRowIsGone && action === 'update');
+      if (!isAlreadyDeleted(entry, error)) return handleFailure(entry, error);
     }
-    await exclusively(() => accept(entry, row));
-    return { outcome: 'sent' };
+    const row = entry.action === 'remove' ? undefined : response?.data;
+    try {
+      await exclusively(() => accept(entry, row, response?.headers ?? {}));
+      return { outcome: 'sent' };
+    } catch (error) {
+      // With storage full the answer cannot be kept, but the rest should still reach the server.
+      onError(error);
+      return { outcome: 'later' };
+    }
   }
 
-  async function handleFailure(entry, error, gone = false) {
+  async function handleFailure(entry, error) {
+    if (isClosed()) return { outcome: 'stop' };
+    const gone = entry.action === 'update' && isGone(error);
     const message = gone ? GONE : errorMessage(error);
     if (isRefusal(error)) {
       await mark(entry, { state: 'refused', message, fields: fieldErrors(error), gone });
@@ -94,7 +99,7 @@ export function createSender({ store, request, outbox, confirmed, photos, aliase
       return { outcome: 'stop', waitMs: Number(error.response.headers['retry-after']) * 1000 || 0 };
     }
     // A failure counts against this write only when the server is otherwise well.
-    if (!(await serverIsUp())) return { outcome: 'stop' };
+    if (!(await api.isServerUp())) return { outcome: 'stop' };
     const attempts = entry.attempts + 1;
     const stuck = attempts >= MAX_ATTEMPTS;
     await mark(entry, stuck ? { attempts, state: 'stuck', message } : { attempts });

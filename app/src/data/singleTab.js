@@ -2,6 +2,7 @@
 export function singleTab() {
   const queues = new Map();
   return {
+    shared: false,
     withLock(name, work) {
       const result = (queues.get(name) ?? Promise.resolve()).then(work);
       queues.set(name, Promise.allSettled([result]));

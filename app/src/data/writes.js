@@ -20,6 +20,11 @@ export function createWrites({ store, view, outbox, photos, newId, now }) {
       .filter((entry) => entry.collection === collection && real(entry.rowId) === real(id));
   }
 
+  function checkRules(collection, row) {
+    const fields = COLLECTIONS[collection].problems?.(row, new Date(now()));
+    if (fields) throw new PlainError(Object.values(fields)[0], { fields });
+  }
+
   const uploadsFor = (body, before) =>
     photoKeysOf(body)
       .filter((key) => photos.isKept(key) && !photoKeysOf(before).includes(key))
@@ -61,6 +66,7 @@ export function createWrites({ store, view, outbox, photos, newId, now }) {
     const createdAt = keyedBy === 'id' ? undefined : rowOf(collection, rowId)?.createdAt;
     const time = createdAt ?? new Date(now()).toISOString();
     const body = validate(schema, input);
+    checkRules(collection, body);
     for (const stamp of stamps) body[stamp] ??= time;
     const shown = omit(input, [...Object.keys(body), 'sync']);
     return queue({ collection, rowId, action: 'create', body, shown });
@@ -80,12 +86,12 @@ export function createWrites({ store, view, outbox, photos, newId, now }) {
     if (!patches) return create(collection, { ...row, ...changes, [keyedBy]: rowId });
     if (!row) throw new PlainError('This was deleted on another device.');
 
-    const valid = validate(changesTo(schema), changes);
+    const given = Object.entries(changes).filter(([, value]) => value !== undefined);
+    const valid = validate(changesTo(schema), Object.fromEntries(given));
     const [before, after] = [from ?? row, derive({ ...row, ...valid })];
+    checkRules(collection, after);
     const body = Object.fromEntries(
-      Object.entries(valid).filter(
-        ([name, value]) => value !== undefined && !dequal(after[name], before[name]),
-      ),
+      Object.entries(valid).filter(([name]) => !dequal(after[name], before[name])),
     );
     if (entriesOf(collection, rowId)[0]?.gone) return saveAsNew(collection, { ...row, ...body });
     if (Object.keys(body).length === 0 && row.sync?.state !== 'refused') return row;

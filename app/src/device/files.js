@@ -12,7 +12,11 @@ function newFile(name) {
 export const files = {
   copy: async (uri, name) => new File(uri).copy(newFile(name)),
   write: async (name, bytes) => newFile(name).write(bytes),
-  uri: async (name) => fileNamed(name).uri,
+  async uri(name) {
+    const { exists, uri } = fileNamed(name);
+    if (!exists) throw new Error(`No kept photo ${name}`);
+    return uri;
+  },
   part: async (name) => ({ uri: fileNamed(name).uri, name, type: 'image/jpeg' }),
   async remove(name) {
     const file = fileNamed(name);
