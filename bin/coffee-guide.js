@@ -36,6 +36,23 @@ program
   .description('serve with a fixed user and sample content, keeping nothing')
   .action(run('serve', 'serveDemo'));
 
+program
+  .command('import-shops')
+  .description('load cafés from OpenStreetMap data, also while the server runs')
+  .argument('<source>', 'a file or URL: .osm.pbf, .osm, Overpass JSON or GeoJSON')
+  .action(run('importShops', 'importShops'));
+
+program
+  .command('backup')
+  .description('copy the database and the photos to a new folder, also while the server runs')
+  .argument('<folder>', 'where to write; to restore, start with this folder as DATA_DIR')
+  .action(run('backup', 'backup'));
+
+program
+  .command('copy-to-postgres')
+  .description("copy DATA_DIR's SQLite data into the empty PostgreSQL database at DATABASE_URL")
+  .action(run('copyToPostgres', 'copyToPostgres'));
+
 try {
   await program.parseAsync();
 } catch (error) {

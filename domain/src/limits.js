@@ -25,5 +25,6 @@ export const RATES = {
   writes: { max: 1200, windowMs: MINUTE_MS },
   photos: { max: 300, windowMs: 10 * MINUTE_MS },
   scans: { max: 60, windowMs: 10 * MINUTE_MS },
+  sockets: { max: 300, windowMs: MINUTE_MS },
   exports: { max: 10, windowMs: 10 * MINUTE_MS },
 };

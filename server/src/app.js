@@ -15,6 +15,7 @@ import { loggerOptions } from './http/logging.js';
 import { describeRoutes } from './http/openapi.js';
 import { limitRates } from './http/rates.js';
 import { serveWebApp } from './http/web.js';
+import { acceptSockets } from './realtime/plugin.js';
 
 /** Many HTTP clients name a content type on every write, also on one with no body. */
 function ignoreTypeOfEmptyBody({ headers }, reply, done) {
@@ -80,6 +81,7 @@ export async function buildApp(config, options = {}) {
 
   if (demo) await (await import('./demo/index.js')).addDemo(app);
 
+  await acceptSockets(app);
   addSecurityHeaders(app);
   await serveWebApp(app);
   await app.register(api, { prefix: '/api' });

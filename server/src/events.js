@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { EventEmitter } from 'node:events';
 import { sql } from 'kysely';
+import { currentSchema } from './db/open.js';
 
 const RECONNECT_MS = 500;
 const SQLITE_POLL_MS = 250;
@@ -11,8 +12,7 @@ export const EVENTS_MISSED = 'events-missed';
 /** PostgreSQL carries events between processes with LISTEN and NOTIFY. */
 async function postgresLink({ db, config, log, deliver }) {
   const { postgresClient } = await import('./db/postgres.js');
-  const { rows } = await sql`select current_schema() as name`.execute(db);
-  const channel = `coffee_guide_${rows[0].name}`.slice(0, 63);
+  const channel = `coffee_guide_${await currentSchema(db)}`.slice(0, 63);
   const origin = randomUUID();
   let client, retry;
   let closed = false;

@@ -2,10 +2,12 @@ import * as z from 'zod';
 import { ratioOf } from '@coffee-guide/domain/brewing/ratio';
 import { brewInput, recipeInput, recipeProblems } from '@coffee-guide/domain/brewing/schema';
 import { latestToday } from '@coffee-guide/domain/common/days';
+import { cappedAt } from '@coffee-guide/domain/common/deviceTime';
 import { cupping, withCuppingTotal } from '@coffee-guide/domain/flavor/schema';
 import { bagProblems } from '@coffee-guide/domain/shelf/rules';
 import { bagInput } from '@coffee-guide/domain/shelf/schema';
 import { jsonColumns } from '../db/json.js';
+import { recountRecentBrews } from '../users/recentBrews.js';
 
 const rowOf = (input, derived) =>
   input.extend({
@@ -27,6 +29,7 @@ const COMMON = {
   derive: (row) => row,
   complete: (fields) => fields,
   problems: () => null,
+  afterWrite: () => {},
 };
 
 const recipes = {
@@ -73,11 +76,8 @@ const brews = {
   links: { bagId: 'bags', recipeId: 'recipes' },
   writeAlters: ['bags'],
   derive: (row) => ({ ...row, cupping: withCuppingTotal(row.cupping) }),
-  // A device's clock may run ahead.
-  complete: (brew, now) => ({
-    ...brew,
-    brewedAt: new Date(brew.brewedAt) < now ? brew.brewedAt : now.toISOString(),
-  }),
+  complete: (brew, now) => ({ ...brew, brewedAt: cappedAt(now, brew.brewedAt ?? brew.createdAt) }),
+  afterWrite: recountRecentBrews,
 };
 
 export const COLLECTIONS = { recipes, bags, brews };

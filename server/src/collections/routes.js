@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { changesTo, listOf, uuid } from '@coffee-guide/domain/common/fields';
+import { changesTo, instant, listOf, uuid } from '@coffee-guide/domain/common/fields';
 import { MAX_PAGE_SIZE } from '@coffee-guide/domain/limits';
 import { pageQuery } from '../db/paging.js';
 import { COLLECTIONS } from './definitions.js';
@@ -10,6 +10,7 @@ const params = z.object({ id: uuid });
 
 function addRoutes(app, collection) {
   const { name, input, output, activityKind: kind } = collection;
+  const newRow = input.extend({ createdAt: instant.optional() });
 
   async function runWrite(write, { user, params: { id }, body }, reply) {
     const target = { collection, id, userId: user.id, now: app.now() };
@@ -35,7 +36,7 @@ function addRoutes(app, collection) {
 
   app.put(
     `/${name}/:id`,
-    { schema: { params, body: input, response: { 200: output } } },
+    { schema: { params, body: newRow, response: { 200: output } } },
     (request, reply) => runWrite(createRow, request, reply),
   );
 

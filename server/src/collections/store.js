@@ -1,3 +1,4 @@
+import { cappedAt } from '@coffee-guide/domain/common/deviceTime';
 import { lock } from '../db/lock.js';
 import { pageOf } from '../db/paging.js';
 import { invalid, notFound, Refusal } from '../http/refusals.js';
@@ -66,7 +67,7 @@ async function refuseIfDeleted(trx, { collection, userId, id }) {
  * Runs one write, with a user's writes one after another. `apply` gets the saved row, if any, and
  * says whether it changed anything. Gives the row as it then is, and the ETags on either side.
  */
-const write = (db, { collection, userId, id }, alters, apply) =>
+const write = (db, { collection, userId, id, now }, alters, apply) =>
   db.transaction().execute(async (trx) => {
     await lock(trx, `collections:${userId}`);
     const saved = await findRow(trx, collection, id);
@@ -76,6 +77,7 @@ const write = (db, { collection, userId, id }, alters, apply) =>
     const changed = await apply(trx, saved);
     if (!changed) return { row: saved, changed, etagBefore, etagAfter: etagBefore };
 
+    await collection.afterWrite(trx, userId, now);
     const altered = [collection.name, ...collection.writeAlters, ...alters];
     const etagAfter = await revise(trx, userId, altered);
     return { row: await findRow(trx, collection, id), changed, etagBefore, etagAfter };
@@ -86,9 +88,9 @@ export const createRow = (db, target, fields) =>
   write(db, target, [], async (trx, saved) => {
     if (saved) return false;
     await refuseIfDeleted(trx, target);
-    const { collection, id, userId } = target;
+    const { collection, id, userId, now } = target;
     const columns = await checkedColumns(trx, target, fields);
-    const row = { ...columns, id, userId, createdAt: columns.updatedAt };
+    const row = { ...columns, id, userId, createdAt: cappedAt(now, fields.createdAt) };
     await trx.insertInto(collection.name).values(row).execute();
     return true;
   });

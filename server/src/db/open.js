@@ -1,50 +1,56 @@
-import fs from 'node:fs/promises';
+import { readdir } from 'node:fs/promises';
 import path from 'node:path';
-import { fileURLToPath, pathToFileURL } from 'node:url';
 import { Kysely, Migrator, PostgresAdapter, sql } from 'kysely';
 
-const MIGRATIONS = fileURLToPath(new URL('migrations', import.meta.url));
+const MIGRATIONS = new URL('migrations/', import.meta.url);
 
 export const isPostgres = (db) => db.getExecutor().adapter instanceof PostgresAdapter;
 
-async function getMigrations() {
-  const files = await fs.readdir(MIGRATIONS);
-  const load = async (file) => [
-    path.parse(file).name,
-    await import(pathToFileURL(path.join(MIGRATIONS, file))),
-  ];
-  return Object.fromEntries(await Promise.all(files.map(load)));
+export const currentSchema = async (db) =>
+  (await sql`select current_schema() as name`.execute(db)).rows[0].name;
+
+async function loadMigrations(names) {
+  names ??= (await readdir(MIGRATIONS)).map((file) => path.parse(file).name);
+  const load = async (name) => [name, await import(new URL(`${name}.js`, MIGRATIONS))];
+  return Object.fromEntries(await Promise.all(names.map(load)));
 }
 
-async function migrateToLatest(db, options) {
-  const provider = { getMigrations };
+async function runMigrator(db, names, options) {
+  const provider = { getMigrations: () => loadMigrations(names) };
   const migrator = new Migrator({ db, provider, allowUnorderedMigrations: true, ...options });
   const { error } = await migrator.migrateToLatest();
   if (error) throw error;
 }
 
-async function migrate(db) {
+/** Applies the migrations that are due: all of them, or only those in `names`. */
+export async function migrate(db, names) {
   if (isPostgres(db)) {
-    const { rows } = await sql`select current_schema() as name`.execute(db);
-    return migrateToLatest(db, { migrationTableSchema: rows[0].name });
+    return runMigrator(db, names, { migrationTableSchema: await currentSchema(db) });
   }
   // Kysely runs SQLite's migrations in no transaction, where a crash would leave half of one.
   await sql`begin immediate`.execute(db);
-  await migrateToLatest(db);
+  await runMigrator(db, names);
   await sql`commit`.execute(db);
 }
 
-/** A migrated Kysely on PostgreSQL if `config.databaseUrl` is set, and on SQLite otherwise. */
-export async function openDatabase(config, log = console) {
+/** A Kysely on PostgreSQL if `config.databaseUrl` is set, and on SQLite otherwise. */
+export async function connect(config, log = console) {
   const dialect = config.databaseUrl
     ? (await import('./postgres.js')).postgresDialect(config, log)
     : (await import('./sqlite.js')).sqliteDialect(config);
-  const db = new Kysely({ dialect });
+  return new Kysely({ dialect });
+}
+
+/** Connects and migrates. */
+export async function openDatabase(config, log) {
+  const db = await connect(config, log);
   try {
     await migrate(db);
   } catch (error) {
     await db.destroy();
-    throw error;
+    throw new Error(`The database could not be opened: ${error.message || error.code}`, {
+      cause: error,
+    });
   }
   return db;
 }

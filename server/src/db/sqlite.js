@@ -1,4 +1,4 @@
-import { mkdirSync } from 'node:fs';
+import { existsSync, mkdirSync } from 'node:fs';
 import path from 'node:path';
 import Database from 'better-sqlite3';
 import { CompiledQuery, SqliteDialect, SqliteDriver } from 'kysely';
@@ -40,4 +40,11 @@ export function sqliteDialect({ dataDir, inMemory }) {
   const dialect = new SqliteDialect(options);
   dialect.createDriver = () => new ImmediateDriver(options);
   return dialect;
+}
+
+/** Opening a missing file would make an empty database, and hide a wrong DATA_DIR. */
+export function requireSqliteFile(dataDir) {
+  if (!existsSync(sqliteFile(dataDir))) {
+    throw new Error(`There is no database in ${dataDir}. Check DATA_DIR.`);
+  }
 }

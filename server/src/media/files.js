@@ -2,10 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
-export const photosFolder = (dataDir) => path.join(dataDir, 'photos');
+export const PHOTO_SIZES = ['full', 'thumb'];
 
 // One folder a user, so that nobody's upload can land on another's file.
-const folderOf = (dataDir, userId) => path.join(photosFolder(dataDir), userId);
+const folderOf = (dataDir, userId) => path.join(dataDir, 'photos', userId);
 
 export const photoFile = (dataDir, { userId, key }, size) =>
   path.join(folderOf(dataDir, userId), `${key}.${size}.jpg`);

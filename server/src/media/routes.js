@@ -3,12 +3,12 @@ import * as z from 'zod';
 import { photoKey } from '@coffee-guide/domain/common/fields';
 import { notFound, Refusal } from '../http/refusals.js';
 import { canSeePhoto } from './access.js';
-import { readPhoto, writePhoto } from './files.js';
+import { PHOTO_SIZES, readPhoto, writePhoto } from './files.js';
 import { decodePhoto, encodeSizes } from './images.js';
 import { readUpload } from './upload.js';
 
 const keyed = z.object({ key: photoKey });
-const sizeQuery = z.object({ size: z.enum(['full', 'thumb']).default('full') });
+const sizeQuery = z.object({ size: z.enum(PHOTO_SIZES).default('full') });
 
 export default async function mediaRoutes(app) {
   const { db, config } = app;

@@ -1,0 +1,81 @@
+import { existsSync } from 'node:fs';
+import { copyFile, mkdir, mkdtemp, open, readdir, rename, rm } from 'node:fs/promises';
+import path from 'node:path';
+import { sql } from 'kysely';
+import { countOf } from '@coffee-guide/domain/common/text';
+import { copyRows } from '../db/copy.js';
+import { connect, migrate } from '../db/open.js';
+import { requireSqliteFile, sqliteFile } from '../db/sqlite.js';
+import { PHOTO_SIZES, photoFile } from '../media/files.js';
+
+// No migration runs here: a backup made just before an upgrade must leave the data as it is.
+async function withDatabase(config, work) {
+  const db = await connect(config);
+  return work(db).finally(() => db.destroy());
+}
+
+async function flush(file) {
+  const handle = await open(file, 'r+');
+  await handle.sync().finally(() => handle.close());
+}
+
+async function snapshotSqlite(source, dataDir) {
+  await sql`vacuum into ${sqliteFile(dataDir)}`.execute(source);
+  await flush(sqliteFile(dataDir));
+}
+
+const snapshotPostgres = (source, dataDir) =>
+  withDatabase({ dataDir }, async (copy) => {
+    const applied = await source.selectFrom('kysely_migration').select('name').execute();
+    await migrate(
+      copy,
+      applied.map(({ name }) => name),
+    );
+    await copyRows(source, copy);
+  });
+
+/** A photo's files are written before its row, so each one in the snapshot has them by now. */
+async function copyPhotos(fromDir, toDir) {
+  const photos = await withDatabase({ dataDir: toDir }, (copy) =>
+    copy.selectFrom('media').select(['key', 'userId']).execute(),
+  );
+  const missing = new Set();
+  for (const photo of photos) {
+    for (const size of PHOTO_SIZES) {
+      const file = photoFile(toDir, photo, size);
+      await mkdir(path.dirname(file), { recursive: true });
+      try {
+        await copyFile(photoFile(fromDir, photo, size), file);
+        await flush(file);
+      } catch (error) {
+        if (error.code !== 'ENOENT') throw error;
+        missing.add(photo.key);
+      }
+    }
+  }
+  return { copied: photos.length - missing.size, missing: missing.size };
+}
+
+/** Writes a complete DATA_DIR, from either database. The folder appears only once it is whole. */
+export async function backup(config, folder) {
+  const target = path.resolve(folder);
+  if (existsSync(target) && (await readdir(target)).length > 0) {
+    throw new Error(`${target} is not empty. Name a new folder.`);
+  }
+  if (!config.databaseUrl) requireSqliteFile(config.dataDir);
+
+  await mkdir(path.dirname(target), { recursive: true });
+  const partial = await mkdtemp(`${target}.partial-`);
+  try {
+    const snapshot = config.databaseUrl ? snapshotPostgres : snapshotSqlite;
+    await withDatabase(config, (source) => snapshot(source, partial));
+    const { copied, missing } = await copyPhotos(config.dataDir, partial);
+    await rename(partial, target);
+    console.log(`Backed up the database and ${countOf(copied, 'photo')} to ${target}`);
+    if (missing > 0) {
+      throw new Error(`${config.dataDir} lacks ${countOf(missing, 'photo')}. Check DATA_DIR.`);
+    }
+  } finally {
+    await rm(partial, { recursive: true, force: true });
+  }
+}
