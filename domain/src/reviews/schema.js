@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { photoKey, uuid } from '../common/fields.js';
-import { cupping } from '../flavor/schema.js';
+import { CUPPING_CATEGORIES, cupping } from '../flavor/schema.js';
 import { TRAITS } from '../shops/schema.js';
 
 /** How many shops one request may ask the latest offerings of. */
@@ -38,7 +38,7 @@ export const galleryPhoto = z.object({
 export const reviewSummary = z.object({
   topNotes: z.array(z.object({ id: z.string(), count: z.number() })),
   cuppingCount: z.number(),
-  meanCupping: cupping.nullable(),
+  meanCupping: z.record(z.enum([...CUPPING_CATEGORIES, 'total']), z.number()).nullable(),
 });
 
 export const offering = z.object({
