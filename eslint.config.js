@@ -40,6 +40,8 @@ export default [
       eqeqeq: ['error', 'smart'],
     },
   },
+  // Playwright reads a fixture's needs from its first parameter's pattern.
+  { files: ['e2e/**'], rules: { 'no-empty-pattern': 'off' } },
   { files: ['app/test/**'], languageOptions: { globals: globals.jest } },
   forbidImports(
     ['app/**'],

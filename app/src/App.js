@@ -1,0 +1,51 @@
+import { StatusBar } from 'expo-status-bar';
+import { PaperProvider } from 'react-native-paper';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Column } from './components/Column';
+import { ErrorBoundary } from './components/ErrorBoundary';
+import { LoadFailure } from './components/LoadFailure';
+import { Overlays } from './components/Overlays';
+import { useLaunch } from './device/launch';
+import { DataProvider } from './hooks/DataProvider';
+import { useSession } from './hooks/useSession';
+import { useUser } from './hooks/useUser';
+import { paperTheme } from './libraryThemes';
+import { Navigator } from './navigation/Navigator';
+import { FirstRun } from './screens/Auth/FirstRun';
+import { SignIn } from './screens/Auth/SignIn';
+import { Services } from './Services';
+
+// Sign-in stands outside the navigator, so a link opened while signed out still opens afterwards.
+function Gate({ initialState }) {
+  const { status, error } = useSession();
+  const user = useUser();
+  const launched = useLaunch(status !== 'loading' || Boolean(error));
+  if (!launched) return null;
+  if (error) return <LoadFailure error={error} />;
+  if (status === 'loading') return null;
+  if (status === 'signedOut') return <SignIn />;
+  if (!user.displayName) return <FirstRun />;
+  return (
+    <Services key={user.id}>
+      <Navigator initialState={initialState} />
+    </Services>
+  );
+}
+
+export function App({ initialState }) {
+  return (
+    <SafeAreaProvider>
+      <PaperProvider theme={paperTheme}>
+        <StatusBar style="dark" />
+        <Column>
+          <ErrorBoundary>
+            <DataProvider>
+              <Gate initialState={initialState} />
+            </DataProvider>
+          </ErrorBoundary>
+          <Overlays />
+        </Column>
+      </PaperProvider>
+    </SafeAreaProvider>
+  );
+}

@@ -1,0 +1,88 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { errorMessage } from '../data/errors';
+import { colors, space } from '../theme';
+import { FAB_CLEARANCE } from './Fab';
+import { LoadFailure } from './LoadFailure';
+import { Notice } from './Notice';
+import { Skeleton } from './Skeleton';
+
+const idOf = (item) => item.id;
+const FROM_THE_TOP = { disabled: true };
+
+/**
+ * The one list scaffold. Spread a usePaged result into it, or pass `items`. `empty`, `header` and
+ * `footer` are elements. `underFab` leaves room for a Fab. Other props go to FlashList.
+ */
+export function List({
+  items = [],
+  renderRow,
+  keyOf = idOf,
+  loading,
+  loadingMore,
+  error,
+  refresh,
+  loadMore,
+  empty,
+  header,
+  footer,
+  underFab,
+  ...list
+}) {
+  const [pulled, setPulled] = useState(false);
+
+  async function pull() {
+    setPulled(true);
+    await Promise.allSettled([refresh()]);
+    setPulled(false);
+  }
+
+  let placeholder = empty;
+  if (loading) placeholder = <Skeleton />;
+  else if (error) placeholder = <LoadFailure error={error} onRetry={refresh} />;
+
+  return (
+    <FlashList
+      data={items}
+      renderItem={({ item, index }) => renderRow(item, index)}
+      keyExtractor={keyOf}
+      ListHeaderComponent={header}
+      ListEmptyComponent={placeholder}
+      ListFooterComponent={
+        <>
+          {loadingMore && (
+            <ActivityIndicator
+              aria-label="Loading more"
+              color={colors.primary}
+              style={styles.spaced}
+            />
+          )}
+          {error && items.length > 0 ? (
+            <Notice
+              kind="warning"
+              style={styles.spaced}
+              actions={refresh ? [{ label: 'Try again', onPress: pull }] : []}
+            >
+              {errorMessage(error)}
+            </Notice>
+          ) : null}
+          {footer}
+        </>
+      }
+      refreshing={pulled}
+      onRefresh={refresh && pull}
+      onEndReached={loadMore && (() => loadMore())}
+      maintainVisibleContentPosition={FROM_THE_TOP}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={underFab ? styles.underFab : styles.content}
+      {...list}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: space.lg },
+  underFab: { paddingBottom: FAB_CLEARANCE },
+  spaced: { margin: space.lg },
+});

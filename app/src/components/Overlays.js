@@ -1,0 +1,114 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, Modal, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { create } from 'zustand';
+import { errorMessage } from '../data/errors';
+import { colors, radius, space } from '../theme';
+import { Button } from './Button';
+import { Text } from './Text';
+
+const TOAST_MS = 4000;
+
+const useOverlays = create(() => ({ question: null, toast: null }));
+
+/** Asks before something is lost. Resolves to true when the user agrees. */
+export const confirm = (question) =>
+  new Promise((resolve) => {
+    useOverlays.getState().question?.resolve(false);
+    useOverlays.setState({ question: { ...question, resolve } });
+  });
+
+export function toast(message) {
+  useOverlays.setState({ toast: { message } });
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+/** For a one-tap write with no form to show its failure in: `write().catch(toastError)`. */
+export const toastError = (error) => toast(errorMessage(error));
+
+function Question({ title, message, confirmLabel, cancelLabel = 'Cancel', resolve }) {
+  function answer(agreed) {
+    useOverlays.setState({ question: null });
+    resolve(agreed);
+  }
+  return (
+    <Modal transparent aria-label={title} onRequestClose={() => answer(false)}>
+      <View style={styles.scrim}>
+        <View style={styles.dialog}>
+          <Text role="heading" variant="heading">
+            {title}
+          </Text>
+          {message ? <Text tone="muted">{message}</Text> : null}
+          <View style={styles.answers}>
+            <Button kind="text" onPress={() => answer(false)}>
+              {cancelLabel}
+            </Button>
+            <Button kind="danger" onPress={() => answer(true)}>
+              {confirmLabel}
+            </Button>
+          </View>
+        </View>
+      </View>
+    </Modal>
+  );
+}
+
+function Toast({ shown }) {
+  const insets = useSafeAreaInsets();
+  useEffect(() => {
+    const timer = setTimeout(() => useOverlays.setState({ toast: null }), TOAST_MS);
+    return () => clearTimeout(timer);
+  }, [shown]);
+  return (
+    <View role="status" style={[styles.toast, { bottom: insets.bottom + 84 }]}>
+      <Text variant="small" tone="onPrimary">
+        {shown.message}
+      </Text>
+    </View>
+  );
+}
+
+export function Overlays() {
+  const { question, toast: shown } = useOverlays();
+  return (
+    <>
+      {shown && <Toast shown={shown} />}
+      {question && <Question {...question} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: space.xl,
+    backgroundColor: colors.scrim,
+  },
+  dialog: {
+    width: '100%',
+    maxWidth: 400,
+    gap: space.md,
+    padding: space.xl,
+    paddingBottom: space.md,
+    borderRadius: radius.lg,
+    backgroundColor: colors.page,
+  },
+  answers: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    marginRight: -space.md,
+  },
+  toast: {
+    position: 'absolute',
+    left: space.lg,
+    right: space.lg,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderRadius: radius.sm,
+    backgroundColor: colors.text,
+    pointerEvents: 'none',
+  },
+});

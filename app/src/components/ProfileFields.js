@@ -1,0 +1,74 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { profileInput } from '@coffee-guide/domain/accounts/schema';
+import { CityPicker } from './CityPicker';
+import { PickerField } from './PickerField';
+import { SwitchRow } from './SwitchRow';
+import { FormText } from './TextField';
+
+const identity = profileInput.pick({
+  displayName: true,
+  homeCity: true,
+  homeLat: true,
+  homeLng: true,
+  privacy: true,
+});
+
+export const useProfileForm = ({ displayName, homeCity, homeLat, homeLng, privacy }) =>
+  useForm({
+    resolver: zodResolver(identity),
+    defaultValues: {
+      displayName: displayName ?? '',
+      homeCity: homeCity ?? '',
+      homeLat,
+      homeLng,
+      privacy,
+    },
+  });
+
+/** Name, home city and privacy, for the first run and for Settings. */
+export function ProfileFields({ form }) {
+  const [picking, setPicking] = useState(false);
+  const city = useController({ control: form.control, name: 'homeCity' });
+  const { field: privacy } = useController({ control: form.control, name: 'privacy' });
+  const isPublic = privacy.value === 'public';
+
+  function moveTo({ name, lat, lng }) {
+    form.setValue('homeLat', lat, { shouldDirty: true, shouldValidate: true });
+    form.setValue('homeLng', lng, { shouldDirty: true, shouldValidate: true });
+    city.field.onChange(name);
+  }
+
+  return (
+    <>
+      <FormText
+        form={form}
+        name="displayName"
+        label="Display name"
+        hint="Shown on your reviews."
+        autoComplete="nickname"
+        autoCapitalize="words"
+      />
+      <PickerField
+        label="Home city"
+        value={city.field.value}
+        placeholder="Choose a city"
+        hint="The map starts here when location is off."
+        error={city.fieldState.error?.message}
+        onPress={() => setPicking(true)}
+      />
+      <SwitchRow
+        label="Public profile"
+        hint={
+          isPublic
+            ? 'Anyone can follow you and see your brews and bags, and you can appear among top brewers.'
+            : 'Only followers you accept see your brews and bags. Café reviews are always public.'
+        }
+        value={isPublic}
+        onChange={(on) => privacy.onChange(on ? 'public' : 'followers')}
+      />
+      {picking && <CityPicker onPick={moveTo} onClose={() => setPicking(false)} />}
+    </>
+  );
+}

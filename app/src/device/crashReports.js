@@ -1,0 +1,27 @@
+import { withoutPrivateData } from '../utils/crashEvent';
+
+let sentry;
+
+async function load(dsn) {
+  const Sentry = await import('@sentry/react-native');
+  Sentry.init({
+    dsn,
+    sendDefaultPii: false,
+    beforeSend: withoutPrivateData,
+    // Native crash reports skip beforeSend, so they must have no trail of URLs to carry.
+    maxBreadcrumbs: 0,
+    enableAutoSessionTracking: false,
+    enableAutoPerformanceTracing: false,
+    sendClientReports: false,
+  });
+  return Sentry;
+}
+
+/** Sentry's code is fetched only when the server gives a DSN. */
+export function startCrashReports(dsn) {
+  sentry ??= load(dsn).catch((error) => console.warn('Crash reports are off.', error));
+}
+
+export async function reportCrash(error) {
+  (await sentry)?.captureException(error);
+}

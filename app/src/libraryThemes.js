@@ -1,0 +1,53 @@
+import { DefaultTheme } from '@react-navigation/native';
+import { configureFonts, MD3LightTheme } from 'react-native-paper';
+import { colors, fonts } from './theme';
+
+export const paperTheme = {
+  ...MD3LightTheme,
+  fonts: configureFonts({
+    config: { fontFamily: fonts.regular, fontWeight: 'normal', letterSpacing: 0 },
+  }),
+  colors: {
+    ...MD3LightTheme.colors,
+    primary: colors.primary,
+    onPrimary: colors.onPrimary,
+    primaryContainer: colors.fill,
+    onPrimaryContainer: colors.primary,
+    secondary: colors.primary,
+    secondaryContainer: colors.fill,
+    onSecondaryContainer: colors.primary,
+    background: colors.page,
+    onBackground: colors.text,
+    surface: colors.page,
+    onSurface: colors.text,
+    surfaceVariant: colors.tint,
+    onSurfaceVariant: colors.muted,
+    outline: colors.border,
+    outlineVariant: colors.line,
+    error: colors.error,
+    backdrop: colors.scrim,
+    inverseSurface: colors.text,
+    inverseOnSurface: colors.page,
+    inversePrimary: colors.fill,
+    elevation: {
+      level0: 'transparent',
+      level1: colors.page,
+      level2: colors.page,
+      level3: colors.page,
+      level4: colors.page,
+      level5: colors.page,
+    },
+  },
+};
+
+export const navigationTheme = {
+  ...DefaultTheme,
+  colors: {
+    ...DefaultTheme.colors,
+    primary: colors.primary,
+    background: colors.page,
+    card: colors.page,
+    text: colors.text,
+    border: colors.line,
+  },
+};

@@ -1,0 +1,55 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { codeRequest } from '@coffee-guide/domain/accounts/schema';
+import { client } from '../../client';
+import { Button } from '../../components/Button';
+import { Notice } from '../../components/Notice';
+import { FormText } from '../../components/TextField';
+import { useAction } from '../../hooks/useAction';
+import { useOnline } from '../../hooks/useOnline';
+import { AuthPage } from './AuthPage';
+import { CodeStep } from './CodeStep';
+import { OtherWaysIn } from './OtherWaysIn';
+
+export function SignIn() {
+  const online = useOnline();
+  const form = useForm({ resolver: zodResolver(codeRequest), defaultValues: { email: '' } });
+  const [sent, setSent] = useState(null);
+
+  async function sendCode({ email }) {
+    const { data } = await client.api.post('/auth/email', { email });
+    setSent({ email, ...data });
+  }
+  const send = useAction(form.handleSubmit(sendCode));
+
+  if (sent)
+    return <CodeStep {...sent} onResend={() => sendCode(sent)} onBack={() => setSent(null)} />;
+
+  return (
+    <AuthPage
+      title="Coffee Guide"
+      lead="Find good cafés, brew better at home and learn what you like."
+    >
+      {!online && <Notice icon="cloud-off">Signing in needs a connection.</Notice>}
+      <FormText
+        form={form}
+        name="email"
+        label="Email"
+        hint="We send you a code. There is no password."
+        placeholder="you@example.com"
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="send"
+        onSubmitEditing={() => send.run()}
+      />
+      {send.error ? <Notice kind="error">{send.error}</Notice> : null}
+      <Button busy={send.busy} onPress={() => send.run()}>
+        Send me a code
+      </Button>
+      <OtherWaysIn />
+    </AuthPage>
+  );
+}
