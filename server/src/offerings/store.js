@@ -1,3 +1,4 @@
+import { cappedAt } from '@coffee-guide/domain/common/deviceTime';
 import {
   OFFERINGS_ON_A_CARD,
   currentOfferings,
@@ -45,7 +46,7 @@ export async function latestOfferings(db, shopIds, now) {
 
 /** Adds the offering unless its id is taken, and gives the row that has the id. */
 export async function addOffering(db, { createdAt: claimed, ...fields }, now) {
-  const createdAt = claimed && new Date(claimed) < now ? claimed : now.toISOString();
+  const createdAt = cappedAt(now, claimed);
   await db
     .insertInto('offerings')
     .values({ ...fields, status: 'visible', createdAt, expiresAt: offeringExpiry(createdAt) })

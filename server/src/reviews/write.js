@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
+import { cappedAt } from '@coffee-guide/domain/common/deviceTime';
 import { withCuppingTotal } from '@coffee-guide/domain/flavor/schema';
 import { retally, shopFigures } from '@coffee-guide/domain/reviews/tally';
 import { lock } from '../db/lock.js';
@@ -79,8 +80,7 @@ async function inheritedStatus(trx, id) {
 /** Writes or replaces the user's review of a shop. `input` is a parsed `reviewInput`. */
 export async function saveReview(trx, { input, now, ...write }) {
   const { id, shopId, before, replayed } = await beginWrite(trx, write);
-  const updatedAt = now.toISOString();
-  const { createdAt = updatedAt, ...fields } = input;
+  const { createdAt, ...fields } = input;
   const content = { ...fields, cupping: withCuppingTotal(fields.cupping) };
   if (replayed || isDeepStrictEqual(before, { ...before, ...content })) {
     return { id, changed: false };
@@ -91,10 +91,10 @@ export async function saveReview(trx, { input, now, ...write }) {
     shopId,
     userId: write.userId,
     status: await inheritedStatus(trx, id),
-    createdAt: createdAt < updatedAt ? createdAt : updatedAt,
+    createdAt: cappedAt(now, createdAt),
   };
   // A first save counts as made when it was written, so that only an edit moves `updatedAt`.
-  const after = { ...kept, ...content, updatedAt: before ? updatedAt : kept.createdAt };
+  const after = { ...kept, ...content, updatedAt: before ? now.toISOString() : kept.createdAt };
   await replaceReview(trx, before, after);
   return { id, changed: true };
 }
