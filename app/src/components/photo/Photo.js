@@ -1,0 +1,45 @@
+import { Image } from 'expo-image';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useOnline } from '../../hooks/useOnline';
+import { usePhotoSource } from '../../hooks/usePhotoSource';
+import { colors } from '../../theme';
+import { Icon } from '../Icon';
+
+/**
+ * A photo by its key, from this device or the server. It fills its parent unless `style` gives it
+ * a size. `size` is `thumb` (320 px) or `full`. Without a `label` it is decoration.
+ */
+export function Photo({ photoKey, size = 'thumb', fit = 'cover', label, style }) {
+  const source = usePhotoSource(photoKey, size);
+  // A photo that failed is tried again when the connection or its source changes.
+  const attempt = `${useOnline()} ${source?.uri}`;
+  const [failedAttempt, setFailedAttempt] = useState(null);
+  const described = label ? { accessible: true, role: 'img', 'aria-label': label } : {};
+  return (
+    <View {...described} style={[styles.frame, style ?? styles.filling]}>
+      {failedAttempt === attempt ? (
+        <Icon name="image-not-supported" tone="muted" />
+      ) : (
+        <Image
+          source={source}
+          recyclingKey={photoKey}
+          contentFit={fit}
+          accessibilityLabel=""
+          onError={() => setFailedAttempt(attempt)}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    backgroundColor: colors.line,
+  },
+  filling: { width: '100%', height: '100%' },
+});

@@ -1,0 +1,79 @@
+import { useRef, useState } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { colors, space } from '../../theme';
+import { IconButton } from '../IconButton';
+import { Sheet } from '../Sheet';
+import { Text } from '../Text';
+import { Photo } from './Photo';
+
+/** Full-size photos to swipe through, each `{key, caption}`. Render it only while it is open. */
+export function PhotoViewer({ photos, startAt = 0, hasMore, onEndReached, onClose }) {
+  const pager = useRef(null);
+  const [frame, setFrame] = useState(null);
+  const [index, setIndex] = useState(startAt);
+  const turnTo = (page) => pager.current.scrollToIndex({ index: page, animated: false });
+
+  return (
+    <Sheet title={`Photo ${index + 1}${hasMore ? '' : ` of ${photos.length}`}`} onClose={onClose}>
+      <View style={styles.stage} onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}>
+        {frame && (
+          <FlatList
+            key={frame.width}
+            ref={pager}
+            data={photos}
+            extraData={frame}
+            horizontal
+            pagingEnabled
+            tabIndex={0}
+            showsHorizontalScrollIndicator={false}
+            initialScrollIndex={index}
+            initialNumToRender={1}
+            windowSize={3}
+            getItemLayout={(_, at) => ({
+              length: frame.width,
+              offset: frame.width * at,
+              index: at,
+            })}
+            onScroll={({ nativeEvent }) =>
+              setIndex(Math.max(0, Math.round(nativeEvent.contentOffset.x / frame.width)))
+            }
+            onEndReached={onEndReached}
+            renderItem={({ item }) => (
+              <Photo
+                photoKey={item.key}
+                size="full"
+                fit="contain"
+                label={item.caption}
+                style={[styles.photo, { width: frame.width, height: frame.height }]}
+              />
+            )}
+          />
+        )}
+      </View>
+      <View style={styles.footer}>
+        <IconButton
+          icon="chevron-left"
+          label="Previous photo"
+          disabled={index === 0}
+          onPress={() => turnTo(index - 1)}
+        />
+        <Text variant="small" tone="muted" center style={styles.caption}>
+          {photos[index]?.caption}
+        </Text>
+        <IconButton
+          icon="chevron-right"
+          label="Next photo"
+          disabled={index >= photos.length - 1}
+          onPress={() => turnTo(index + 1)}
+        />
+      </View>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: { flex: 1 },
+  photo: { backgroundColor: colors.surface },
+  footer: { flexDirection: 'row', alignItems: 'center', padding: space.sm },
+  caption: { flex: 1 },
+});
