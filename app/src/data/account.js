@@ -69,6 +69,7 @@ export function createAccount(userId, { api, storage, files, tabs, timers, newId
     photos,
     aliases,
     reload,
+    pullOne,
     isClosed: () => closed,
   });
 

@@ -20,6 +20,7 @@ const TASTINGS = ['/fingerprint', '/me', '/users', '/top-brewers'];
  * - `list`: where the user's own rows are read; they are kept on the device.
  * - `keyedBy`: the field that names a row, when it is not `id`.
  * - `patches`: an edit sends only its changed fields. Otherwise it sends the row again.
+ * - `replaces`: the same row can be written, deleted and written again.
  * - `stamps`: times that the device fills in. The last one orders the rows, newest first.
  * - `problems`: the rules that span fields or need the date, as messages by field.
  * - `links`: fields that name a row of another collection, which has to be sent first.
@@ -69,6 +70,7 @@ export const COLLECTIONS = {
     list: '/reviews/mine',
     url: under('/reviews/by-shop'),
     keyedBy: 'shopId',
+    replaces: true,
     stamps: ['createdAt'],
     links: { shopId: 'shops' },
     derive: withTotal,
@@ -84,10 +86,17 @@ export const COLLECTIONS = {
     shared: true,
     refreshes: ['/offerings', '/shops'],
   },
-  follows: { schema: z.object({}), url: under('/follows'), shared: true, refreshes: PEOPLE },
+  follows: {
+    schema: z.object({}),
+    url: under('/follows'),
+    replaces: true,
+    shared: true,
+    refreshes: PEOPLE,
+  },
   followers: {
     schema: z.object({}),
     url: under('/follows/followers'),
+    replaces: true,
     shared: true,
     refreshes: PEOPLE,
   },

@@ -3,6 +3,7 @@ import { errorMessage, fieldErrors, isGone, isRefusal, statusOf } from './errors
 import { realId } from './view.js';
 
 export const MAX_ATTEMPTS = 5;
+const ALREADY_APPLIED = 208;
 const UPLOAD_TIMEOUT_MS = 120_000;
 const GONE = 'This was deleted on another device. Retry saves it again.';
 
@@ -19,21 +20,21 @@ function nextToSend({ outbox, aliases }, wanted) {
 }
 
 /** A delete that is repeated, or a create that is repeated after another device deleted the row. */
-const isAlreadyDeleted = ({ action, collection }, error) =>
-  action === 'remove'
-    ? isGone(error)
-    : action === 'create' && !!COLLECTIONS[collection].list && statusOf(error) === 410;
+const isAlreadyDeleted = ({ action }, error) =>
+  action === 'remove' ? isGone(error) : action === 'create' && statusOf(error) === 410;
 
 /** Sends the outbox. Any step may be cut off and repeated. */
 export function createSender(parts) {
   const { api, store, request, outbox, confirmed, photos, aliases, exclusively } = parts;
-  const { reload, isClosed, onError } = parts;
+  const { reload, pullOne, isClosed, onError } = parts;
 
-  async function requestFor({ collection, rowId, action, body }) {
-    const { url, method = 'put' } = COLLECTIONS[collection];
+  async function requestFor({ id, collection, rowId, action, body }) {
+    const { url, method = 'put', replaces } = COLLECTIONS[collection];
     if (collection !== 'photos') {
       const methods = { create: method, update: 'patch', remove: 'delete' };
-      return { url: url(rowId), method: methods[action], data: body };
+      // Repeating one of these later could undo what another device has done since.
+      const headers = action === 'update' || replaces ? { 'Idempotency-Key': id } : {};
+      return { url: url(rowId), method: methods[action], data: body, headers };
     }
     const data = await photos.formData(rowId, { key: rowId });
     const headers = { 'Content-Type': 'multipart/form-data' };
@@ -41,15 +42,16 @@ export function createSender(parts) {
   }
 
   // The row is stored before its entry goes, so a crash between the two only repeats the write.
-  async function accept(entry, row, headers) {
+  async function accept(entry, { status, data, headers = {} } = {}) {
     if (isClosed()) return;
+    const row = entry.action === 'remove' ? undefined : data;
     const { collection, rowId } = entry;
     const { list, shared } = COLLECTIONS[collection];
     if (collection === 'shops' && row && row.id !== rowId) {
       aliases.stage(rowId, row.id);
       await aliases.save(rowId);
     }
-    if (list) {
+    if (list && status !== ALREADY_APPLIED) {
       const id = row ? keyOf(collection, row) : realId(store.getState().aliases, collection, rowId);
       const etags = { before: headers['x-etag-before'], after: headers['x-etag-after'] };
       const known = confirmed.rowsOf(collection).get(id);
@@ -73,12 +75,13 @@ export function createSender(parts) {
     let response;
     try {
       response = await request(await requestFor(entry));
+      if (response.status === ALREADY_APPLIED && COLLECTIONS[entry.collection].list)
+        await pullOne(entry.collection);
     } catch (error) {
       if (!isAlreadyDeleted(entry, error)) return handleFailure(entry, error);
     }
-    const row = entry.action === 'remove' ? undefined : response?.data;
     try {
-      await exclusively(() => accept(entry, row, response?.headers ?? {}));
+      await exclusively(() => accept(entry, response));
       return { outcome: 'sent' };
     } catch (error) {
       // With storage full the answer cannot be kept, but the rest should still reach the server.
