@@ -14,6 +14,7 @@ import { addSecurityHeaders } from './http/headers.js';
 import { loggerOptions } from './http/logging.js';
 import { describeRoutes } from './http/openapi.js';
 import { limitRates } from './http/rates.js';
+import { closeWhenAnswered } from './http/shutdown.js';
 import { serveWebApp } from './http/web.js';
 import { acceptSockets } from './realtime/plugin.js';
 
@@ -66,6 +67,7 @@ export async function buildApp(config, options = {}) {
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(handleError);
+  closeWhenAnswered(app);
 
   const db = await openDatabase(config, app.log);
   const events = await openEvents({ db, config, log: app.log });

@@ -9,6 +9,8 @@ const selectRows = (db, { name, select }) => select(db.selectFrom(name).selectAl
 const ownRows = (db, collection, userId) => selectRows(db, collection).where('userId', '=', userId);
 const present = (collection, row) => collection.derive(collection.json.fromStored(row));
 
+export const lockCollections = (trx, userId) => lock(trx, `collections:${userId}`);
+
 export async function pageOfRows(db, collection, userId, paging) {
   const by = [collection.sortedBy, 'id'];
   const { items, next } = await pageOf(ownRows(db, collection, userId), { by, ...paging });
@@ -69,7 +71,7 @@ async function refuseIfDeleted(trx, { collection, userId, id }) {
  */
 const write = (db, { collection, userId, id, now }, alters, apply) =>
   db.transaction().execute(async (trx) => {
-    await lock(trx, `collections:${userId}`);
+    await lockCollections(trx, userId);
     const saved = await findRow(trx, collection, id);
     if (saved && saved.userId !== userId) throw notFound(collection.label);
 

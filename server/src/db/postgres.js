@@ -13,6 +13,7 @@ const connectionOptions = (connectionString) => ({
   types,
   connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
   keepAlive: true,
+  keepAliveInitialDelayMillis: 10_000,
 });
 
 export const postgresClient = (databaseUrl) => new pg.Client(connectionOptions(databaseUrl));

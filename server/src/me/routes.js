@@ -1,5 +1,7 @@
 import { account, profileChanges } from '@coffee-guide/domain/accounts/schema';
 import { changeAccount } from '../auth/accounts.js';
+import { notFound } from '../http/refusals.js';
+import { deleteAccount, exportAccount } from './accountData.js';
 
 export default async function meRoutes(app) {
   app.get('/me', { schema: { response: { 200: account } } }, async ({ user }) => user);
@@ -9,8 +11,19 @@ export default async function meRoutes(app) {
     { schema: { body: profileChanges, response: { 200: account } } },
     async ({ user, body }) => {
       const changed = await changeAccount(app.db, user.id, body);
+      if (!changed) throw notFound('The account');
       await app.events.publish('user-changed', { userId: user.id });
       return changed;
     },
   );
+
+  app.delete('/me', async ({ user }, reply) => {
+    await deleteAccount(app, user);
+    return reply.code(204).send();
+  });
+
+  app.get('/me/export', { config: { rate: 'exports' } }, ({ user }, reply) => {
+    reply.header('content-disposition', 'attachment; filename="coffee-guide.json"');
+    return exportAccount(app, user);
+  });
 }

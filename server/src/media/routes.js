@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import * as z from 'zod';
 import { photoKey } from '@coffee-guide/domain/common/fields';
+import { findAccount } from '../auth/accounts.js';
 import { notFound, Refusal } from '../http/refusals.js';
 import { canSeePhoto } from './access.js';
-import { PHOTO_SIZES, readPhoto, writePhoto } from './files.js';
+import { PHOTO_SIZES, readPhoto, removePhotosOf, writePhoto } from './files.js';
 import { decodePhoto, encodeSizes } from './images.js';
 import { readUpload } from './upload.js';
 
@@ -17,6 +18,8 @@ export default async function mediaRoutes(app) {
 
   async function store(photo, bytes) {
     await writePhoto(config.dataDir, photo, await encodeSizes(await decodePhoto(bytes)));
+    // Decoding takes a while, and an account deleted meanwhile must leave no file behind.
+    if (!(await findAccount(db, photo.userId))) await removePhotosOf(config.dataDir, photo.userId);
     await db
       .insertInto('media')
       .values({ ...photo, createdAt: app.now().toISOString() })

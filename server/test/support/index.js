@@ -4,12 +4,16 @@ import path from 'node:path';
 import { buildApp } from '../../src/app.js';
 import { changeAccount } from '../../src/auth/accounts.js';
 import { readConfig } from '../../src/config.js';
+import { clientOf, injectInto } from './client.js';
 import { freshPostgres, TEST_DATABASE_URL } from './database.js';
 
 export const MINUTE = 60_000;
 export const DAY = 24 * 60 * MINUTE;
 
-const BERLIN_HOME = { homeCity: 'Berlin', homeLat: 52.52, homeLng: 13.405 };
+export const BERLIN_HOME = { homeCity: 'Berlin', homeLat: 52.52, homeLng: 13.405 };
+
+export const lastCodeIn = (lines, email = '') =>
+  lines.findLast((line) => line.startsWith(`Sign-in code for ${email}`))?.slice(-6);
 
 /** Runs with real time, so that a browser agrees with it, until `set` stops it at an instant. */
 function movableClock() {
@@ -22,44 +26,6 @@ function movableClock() {
     },
     set(instant) {
       [stoppedAt, offset] = [new Date(instant).getTime(), 0];
-    },
-  };
-}
-
-/** `get(path, query)`, `put(path, body)` and so on, each giving `{status, body, headers}`. */
-function clientOf(app, getToken) {
-  async function request(method, url, { headers, ...options } = {}) {
-    const token = await getToken?.();
-    const response = await app.inject({
-      method,
-      url: `/api${url}`,
-      headers: { ...(token && { authorization: `Bearer ${token}` }), ...headers },
-      ...options,
-    });
-    const isJson = response.body && response.headers['content-type']?.includes('json');
-    return {
-      status: response.statusCode,
-      headers: response.headers,
-      body: isJson ? response.json() : response.rawPayload,
-    };
-  }
-  const withBody = (method) => (url, payload) => request(method, url, { payload });
-  return {
-    request,
-    get: (url, query) => request('GET', url, { query }),
-    put: withBody('PUT'),
-    post: withBody('POST'),
-    patch: withBody('PATCH'),
-    delete: withBody('DELETE'),
-
-    /** Posts multipart fields in order. A Buffer is sent as a file. */
-    upload(url, fields) {
-      const payload = new FormData();
-      for (const [name, value] of Object.entries(fields)) {
-        if (Buffer.isBuffer(value)) payload.append(name, new Blob([value]), 'photo.jpg');
-        else payload.append(name, value);
-      }
-      return request('POST', url, { payload });
     },
   };
 }
@@ -83,6 +49,8 @@ export async function startServer({ t, env = {}, now, ...options } = {}) {
   const print = (line) => printed.push(line);
   const app = await buildApp(config, { now: clock.now, print, ...options });
 
+  const send = injectInto(app);
+
   let closing;
   async function shutDown() {
     await app.close();
@@ -97,8 +65,8 @@ export async function startServer({ t, env = {}, now, ...options } = {}) {
     db: app.db,
     clock,
     close,
-    anonymous: clientOf(app),
-    withToken: (token) => clientOf(app, () => token),
+    anonymous: clientOf(send),
+    withToken: (token) => clientOf(send, () => token),
 
     /**
      * A client with `user` and `token`, past the first run and at home in Berlin. `profile` sets
@@ -109,13 +77,12 @@ export async function startServer({ t, env = {}, now, ...options } = {}) {
       const firstRun = !found.displayName && { displayName: email.split('@')[0], ...BERLIN_HOME };
       const user = await changeAccount(app.db, found.id, { ...firstRun, ...profile });
       const freshToken = () => app.sessions.tokenFor(user);
-      return { ...clientOf(app, freshToken), user, token: await freshToken() };
+      return { ...clientOf(send, freshToken), user, token: await freshToken() };
     },
 
     /** Gives the origin, such as `http://127.0.0.1:41234`. */
     listen: (port = 0) => app.listen({ host: '127.0.0.1', port }),
 
-    lastCode: (email) =>
-      printed.findLast((line) => line.startsWith(`Sign-in code for ${email ?? ''}`))?.slice(-6),
+    lastCode: (email) => lastCodeIn(printed, email),
   };
 }
