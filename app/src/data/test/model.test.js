@@ -91,6 +91,14 @@ const USER_ACTIONS = {
 const EVENTS = {
   trouble: ({ phone, n }) =>
     phone.failNext(pick(TROUBLE, n), n & 8 ? isWrite : () => true, 1 + ((n >> 4) % 6)),
+
+  /** The next write arrives, and the signal goes before its reply does. */
+  tunnel({ phone }) {
+    phone.failNext((config, send) => {
+      phone.online = false;
+      return FAULTS.replyLost(config, send);
+    });
+  },
   network: ({ phone }) => phone.setOnline(!phone.online),
   wait: ({ phone }) => phone.passTime(),
   sync: ({ phone }) => phone.setOnline(true),
@@ -115,14 +123,15 @@ const EVENTS = {
 };
 
 const ODDS = {
-  create: 6,
-  edit: 7,
+  create: 4,
+  edit: 10,
   remove: 2,
   review: 4,
   trouble: 5,
-  network: 3,
+  tunnel: 3,
+  network: 2,
   wait: 2,
-  sync: 3,
+  sync: 5,
   restart: 1,
   switchAccount: 1,
   interrupt: 3,

@@ -1,1 +1,8 @@
-export const routes = [];
+export const routes = [
+  {
+    name: 'Unsent',
+    path: 'unsent',
+    title: 'Unsent changes',
+    getComponent: () => require('./Unsent').Unsent,
+  },
+];
