@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { breakdownOf } from '../src/fingerprint/breakdown.js';
-import { monthsOf, shiftsOf } from '../src/fingerprint/history.js';
+import { monthLabel, monthsOf, shiftsOf } from '../src/fingerprint/history.js';
 import { outlinePath, reachesOf, rimShare, ZERO_REACH } from '../src/fingerprint/radar.js';
 import { sharesInWords, summaryOf } from '../src/fingerprint/summary.js';
 import { tastingsIn, tastingsOf } from '../src/fingerprint/tastings.js';
@@ -109,22 +109,18 @@ test('a breakdown names the bags, brews and cafés behind a category', () => {
 test('months run newest first across a new year', () => {
   const months = monthsOf([cup(182, 'sweet'), cup(0, 'fruity'), cup(151, 'floral'), cup(31)]);
   assert.deepEqual(
-    months.map(({ year, month }) => [year, month]),
-    [
-      [2026, 5],
-      [2026, 0],
-      [2025, 11],
-    ],
+    months.map(({ month }) => monthLabel(month)),
+    ['June 2026', 'January 2026', 'December 2025'],
   );
 });
 
 test('grown and faded compare the last 90 days with before, given ten notes on each side', () => {
   const before = Array.from({ length: 5 }, () => cup(200, 'roasted', 'sweet'));
   const recent = Array.from({ length: 5 }, () => cup(3, 'fruity', 'sweet'));
-  assert.deepEqual(shiftsOf([...before, ...recent], NOW), {
-    grown: [{ id: 'fruity', name: 'Fruity', before: 0, recent: 0.5 }],
-    faded: [{ id: 'roasted', name: 'Roasted', before: 0.5, recent: 0 }],
-  });
+  assert.deepEqual(shiftsOf([...before, ...recent], NOW), [
+    { id: 'fruity', name: 'Fruity', before: 0, recent: 0.5 },
+    { id: 'roasted', name: 'Roasted', before: 0.5, recent: 0 },
+  ]);
   assert.equal(shiftsOf([...before.slice(1), ...recent], NOW), null);
 });
 

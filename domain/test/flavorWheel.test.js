@@ -12,7 +12,8 @@ import {
   SEGMENTS,
   wholeView,
 } from '../src/flavor/layout.js';
-import { pointAt, radians, turnBetween, withinTurn } from '../src/flavor/polar.js';
+import { radians } from '../src/common/geo.js';
+import { pointAt, turnBetween, withinTurn } from '../src/flavor/polar.js';
 import { CUPPING_CATEGORIES } from '../src/flavor/schema.js';
 import { searchFlavors } from '../src/flavor/search.js';
 import { CATEGORIES, FLAVORS, flavorName, toggleNote, trailOf } from '../src/flavor/wheel.js';

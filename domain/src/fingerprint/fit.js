@@ -6,6 +6,8 @@ const LINEAGES = new Map([...FLAVORS.keys()].map((id) => [id, lineageOf(id)]));
 const NEUTRAL_RATING = 3;
 // This many stars above or below par is as strong as a liking or a dislike gets.
 const STRONG_GAP = 0.75;
+const CLEAR_LIKING = 0.2;
+const GREAT_LIKING = 0.65;
 const FAMILIAR_SHARE = 0.2;
 const FAMILIAR_LIKING = 0.35;
 
@@ -50,13 +52,17 @@ function judge(noteId, { ratings, weights, par }) {
   return { basis, liking: null, why };
 }
 
+export function leaningOf(liking) {
+  if (liking >= CLEAR_LIKING) return 'likes';
+  return liking <= -CLEAR_LIKING ? 'dislikes' : 'unsure';
+}
+
 function verdictOn(likings) {
   const known = likings.filter((liking) => liking !== null);
   if (known.length < likings.length / 2) return 'new';
   const score = known.reduce((sum, liking) => sum + liking, 0) / likings.length;
-  if (score <= -0.25) return 'poor';
-  if (score >= 0.65 && Math.min(...known) > -0.25) return 'great';
-  return score >= 0.2 ? 'good' : 'mixed';
+  if (score >= GREAT_LIKING && !known.map(leaningOf).includes('dislikes')) return 'great';
+  return { likes: 'good', unsure: 'mixed', dislikes: 'poor' }[leaningOf(score)];
 }
 
 /**

@@ -6,27 +6,29 @@ import { fingerprintOf } from './weights.js';
 export const MIN_NOTES_TO_COMPARE = 10;
 const LEAST_CHANGE = 0.05;
 
-/** A fingerprint for each local calendar month that has notes, newest first. */
+/** A fingerprint for each local month with notes, newest first. `month` counts from year 0. */
 export function monthsOf(tastings) {
   const months = new Map();
   for (const tasting of tastings.filter(({ notes }) => notes.length)) {
     const date = new Date(tasting.at);
-    const index = date.getFullYear() * 12 + date.getMonth();
-    if (!months.has(index)) months.set(index, []);
-    months.get(index).push(tasting);
+    const month = date.getFullYear() * 12 + date.getMonth();
+    if (!months.has(month)) months.set(month, []);
+    months.get(month).push(tasting);
   }
   return [...months]
     .sort(([a], [b]) => b - a)
-    .map(([index, cups]) => ({
-      year: Math.floor(index / 12),
-      month: index % 12,
-      ...fingerprintOf(cups),
-    }));
+    .map(([month, cups]) => ({ month, ...fingerprintOf(cups) }));
 }
+
+const MONTH_NAME = { month: 'long', year: 'numeric' };
+
+export const monthLabel = (month) =>
+  new Date(Math.floor(month / 12), month % 12, 15).toLocaleDateString('en', MONTH_NAME);
 
 /**
  * The categories whose share in the last 90 days differs from the time before, as
- * `{id, name, before, recent}`, largest change first. Null while either side has too few notes.
+ * `{id, name, before, recent}`, from most grown to most faded.
+ * Null while either side has too few notes.
  */
 export function shiftsOf(tastings, now) {
   const start = periodStart('90d', now);
@@ -34,17 +36,13 @@ export function shiftsOf(tastings, now) {
   const recent = fingerprintOf(tastings.filter(({ at }) => at >= start));
   if (Math.min(before.noteCount, recent.noteCount) < MIN_NOTES_TO_COMPARE) return null;
 
-  const size = (shift) => Math.abs(shift.recent - shift.before);
-  const shifts = CATEGORIES.map(({ id, name }) => ({
+  const change = (shift) => shift.recent - shift.before;
+  return CATEGORIES.map(({ id, name }) => ({
     id,
     name,
     before: before.weights[id],
     recent: recent.weights[id],
   }))
-    .filter((shift) => size(shift) >= LEAST_CHANGE)
-    .sort((a, b) => size(b) - size(a));
-  return {
-    grown: shifts.filter((shift) => shift.recent > shift.before),
-    faded: shifts.filter((shift) => shift.recent < shift.before),
-  };
+    .filter((shift) => Math.abs(change(shift)) >= LEAST_CHANGE)
+    .sort((a, b) => change(b) - change(a));
 }

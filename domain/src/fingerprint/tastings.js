@@ -28,3 +28,8 @@ export function tastingsIn(tastings, period, now) {
   const start = periodStart(period, now);
   return tastings.filter(({ at }) => at >= start);
 }
+
+export const PERIOD_NAMES = { '90d': 'Last 90 days', all: 'All time' };
+
+/** The period that a link names, or the usual one. */
+export const periodNamed = (name) => (PERIODS.includes(name) ? name : PERIODS[0]);

@@ -11,3 +11,11 @@ export const CUPPING_GUIDE = {
   complexity: { name: 'Complexity', meaning: 'How many flavors unfold as it cools.' },
   overall: { name: 'Overall', meaning: 'Your own verdict on the cup as a whole.' },
 };
+
+export const MAX_SCORE = 10;
+
+/** Where the sliders stand before anyone has moved them. */
+export const STARTING_CUPPING = Object.fromEntries(Object.keys(CUPPING_GUIDE).map((id) => [id, 7]));
+
+/** "8", "8.5" or "8.25". A mean of several cuppings is rounded to as many places. */
+export const scoreLabel = (score) => String(Number(score.toFixed(2)));

@@ -1,4 +1,5 @@
-import { pointAt, polarOf, radians, withinTurn } from './polar.js';
+import { radians } from '../common/geo.js';
+import { pointAt, polarOf, withinTurn } from './polar.js';
 import { CATEGORIES } from './wheel.js';
 
 // A small category takes the room of this many notes, so that a thumb can hit it.

@@ -1,6 +1,6 @@
-// Angles are degrees, clockwise from twelve o'clock, on a screen whose y axis points down.
+import { radians } from '../common/geo.js';
 
-export const radians = (degrees) => (degrees * Math.PI) / 180;
+// Angles are degrees, clockwise from twelve o'clock, on a screen whose y axis points down.
 
 export const withinTurn = (degrees) => ((degrees % 360) + 360) % 360;
 

@@ -1,1 +1,8 @@
-export const routes = [];
+export const routes = [
+  {
+    name: 'ProfileTab',
+    path: 'profile',
+    title: 'Profile',
+    getComponent: () => require('./ProfileScreen').ProfileScreen,
+  },
+];

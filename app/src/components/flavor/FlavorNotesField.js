@@ -1,0 +1,91 @@
+import { fold } from '@coffee-guide/domain/common/text';
+import { flavorName, MAX_FLAVOR_NOTES, toggleNote } from '@coffee-guide/domain/flavor/wheel';
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors, radius, space } from '../../theme';
+import { Chip } from '../Chip';
+import { Field } from '../Field';
+import { Icon } from '../Icon';
+import { Wrap } from '../Pill';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+import { ChosenNotes } from './ChosenNotes';
+import { FlavorPicker, FlavorWheel } from './FlavorPicker';
+import { usePrintedNotes } from './useWheelIdOf';
+import { WheelMark } from './WheelMark';
+
+function Suggestions({ printed, chosen, onPick }) {
+  const byId = new Map(usePrintedNotes(printed).map(({ id, label }) => [id, label]));
+  const open = [...byId].filter(([id]) => !chosen.includes(id));
+  if (!open.length || chosen.length >= MAX_FLAVOR_NOTES) return null;
+  return (
+    <View>
+      <Text variant="caption" tone="muted">
+        On the bag. Add what you taste too:
+      </Text>
+      <Wrap style={styles.chips}>
+        {open.map(([id, label]) => {
+          const words =
+            fold(label) === fold(flavorName(id)) ? flavorName(id) : `${label} → ${flavorName(id)}`;
+          return (
+            <Chip key={id} icon="add" label={`Add ${words}`} onPress={() => onPick(id)}>
+              {words}
+            </Chip>
+          );
+        })}
+      </Wrap>
+    </View>
+  );
+}
+
+/** `value` is a list of wheel ids. `suggestions` are a bag's notes as the roaster printed them. */
+export function FlavorNotesField({ value, onChange, suggestions, error }) {
+  const [picking, setPicking] = useState(false);
+  const toggle = (id) => onChange(toggleNote(value, id));
+
+  useEffect(() => {
+    FlavorWheel.preload();
+  }, []);
+
+  const count = (
+    <Text variant="caption" tone="muted">
+      {`${value.length}/${MAX_FLAVOR_NOTES}`}
+    </Text>
+  );
+  return (
+    <Field label="Flavor notes" aside={count} error={error}>
+      <Touchable onPress={() => setPicking(true)} style={styles.opener}>
+        <WheelMark size={32} />
+        <Text tone="primary" weight="medium" style={styles.openerLabel}>
+          Open the flavor wheel
+        </Text>
+        <Icon name="chevron-right" tone="muted" />
+      </Touchable>
+      {value.length > 0 && (
+        <Wrap style={styles.chips}>
+          <ChosenNotes notes={value} onRemove={toggle} />
+        </Wrap>
+      )}
+      <Suggestions printed={suggestions} chosen={value} onPick={toggle} />
+      {picking && (
+        <FlavorPicker value={value} onChange={onChange} onClose={() => setPicking(false)} />
+      )}
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  opener: {
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingLeft: space.md,
+    paddingRight: space.sm,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radius.sm,
+  },
+  openerLabel: { flex: 1 },
+  chips: { rowGap: 0 },
+});

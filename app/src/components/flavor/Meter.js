@@ -1,0 +1,40 @@
+import { StyleSheet, View } from 'react-native';
+import { colors, radius, space } from '../../theme';
+import { Text } from '../Text';
+
+/** A labelled bar, filled to `share` of its length. `note` follows the label in small type. */
+export function Meter({ label, note, value, share, color = colors.accent, style }) {
+  return (
+    <View accessible style={[styles.meter, style]}>
+      <View style={styles.head}>
+        <Text variant="small" style={styles.label}>
+          {label}
+          {note ? (
+            <Text variant="caption" tone="muted">
+              {`  ${note}`}
+            </Text>
+          ) : null}
+        </Text>
+        <Text variant="small" weight="bold">
+          {value}
+        </Text>
+      </View>
+      <View style={styles.track}>
+        <View style={[styles.fill, { width: `${share * 100}%`, backgroundColor: color }]} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  meter: { gap: space.xs, paddingVertical: space.xs },
+  head: { flexDirection: 'row', gap: space.sm },
+  label: { flex: 1 },
+  track: {
+    height: 8,
+    overflow: 'hidden',
+    borderRadius: radius.round,
+    backgroundColor: colors.line,
+  },
+  fill: { flex: 1, borderRadius: radius.round },
+});

@@ -1,0 +1,80 @@
+import { countOf } from '@coffee-guide/domain/common/text';
+import { fitOf, leaningOf, VERDICTS } from '@coffee-guide/domain/fingerprint/fit';
+import { MIN_NOTES } from '@coffee-guide/domain/fingerprint/weights';
+import { flavorName } from '@coffee-guide/domain/flavor/wheel';
+import { StyleSheet, View } from 'react-native';
+import { usePalate, useTastingsLoading } from '../../hooks/useTastings';
+import { colors, radius, space } from '../../theme';
+import { Icon } from '../Icon';
+import { Text } from '../Text';
+import { deepFlavorColor } from './palette';
+import { usePrintedNotes } from './useWheelIdOf';
+
+const LOOKS = {
+  great: { icon: 'favorite', tone: 'success', fill: colors.successFill },
+  good: { icon: 'thumb-up', tone: 'success', fill: colors.successFill },
+  mixed: { icon: 'thumbs-up-down', tone: 'primary', fill: colors.tint },
+  poor: { icon: 'thumb-down', tone: 'warning', fill: colors.warningFill },
+  new: { icon: 'explore', tone: 'primary', fill: colors.tint },
+};
+
+const LEANING_ICONS = {
+  likes: 'add-circle',
+  dislikes: 'remove-circle',
+  unsure: 'radio-button-unchecked',
+};
+
+function Verdict({ notes, style }) {
+  const palate = usePalate();
+  const fit = fitOf(notes, palate);
+  if (!fit) {
+    return (
+      <Text variant="caption" tone="muted" style={style}>
+        {`Log ${countOf(MIN_NOTES - palate.noteCount, 'more flavor note')} to see how this fits your taste.`}
+      </Text>
+    );
+  }
+  const { icon, tone, fill } = LOOKS[fit.verdict];
+  return (
+    <View style={[styles.card, { backgroundColor: fill }, style]}>
+      <View style={styles.line}>
+        <Icon name={icon} size={20} tone={tone} />
+        <Text variant="label" tone={tone} style={styles.words}>
+          {VERDICTS[fit.verdict]}
+        </Text>
+      </View>
+      {fit.reasons.map(({ basis, labels, liking, why }) => (
+        <View key={basis} style={styles.line}>
+          <Icon name={LEANING_ICONS[leaningOf(liking)]} size={20} color={deepFlavorColor(basis)} />
+          <View accessible style={styles.words}>
+            <Text variant="small" weight="medium">
+              {labels.join(', ')}
+            </Text>
+            <Text variant="caption" tone="muted">
+              {why}
+            </Text>
+          </View>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+/**
+ * How well a coffee suits the user, and why. Give a bag's `printedNotes` in the roaster's words, or
+ * `noteIds` from the wheel. It shows nothing when there are no notes to go by.
+ */
+export function TasteFit({ printedNotes, noteIds = [], style }) {
+  const notes = [
+    ...usePrintedNotes(printedNotes),
+    ...noteIds.map((id) => ({ id, label: flavorName(id) })),
+  ];
+  const loading = useTastingsLoading();
+  return notes.length > 0 && !loading ? <Verdict notes={notes} style={style} /> : null;
+}
+
+const styles = StyleSheet.create({
+  card: { gap: space.sm, padding: space.md, borderRadius: radius.md },
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  words: { flex: 1 },
+});

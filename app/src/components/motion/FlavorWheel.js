@@ -1,0 +1,149 @@
+import {
+  CATEGORY_SEGMENTS,
+  closeView,
+  facing,
+  wedgeBox,
+  wholeView,
+} from '@coffee-guide/domain/flavor/layout';
+import { turnBetween } from '@coffee-guide/domain/flavor/polar';
+import { MAX_FLAVOR_NOTES } from '@coffee-guide/domain/flavor/wheel';
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
+import { useSize } from '../../hooks/useSize';
+import { colors, radius, space } from '../../theme';
+import { WheelMark } from '../flavor/WheelMark';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+import { useWheelMotion } from './useWheelMotion';
+import { WedgeArt, WholeWheel } from './wheelArt';
+
+// Up close, only the categories this near three o'clock are drawn. One picture of the whole
+// enlarged wheel would be a larger bitmap than Android draws.
+const DRAWN_DEGREES = 45;
+
+/** Moves the origin to the wheel's centre, and scales a picture drawn for `view`, at any zoom. */
+function placement({ whole, close }, view, zoom) {
+  'worklet';
+  const between = (from, to) => from + (to - from) * zoom;
+  return [
+    { translateX: between(whole.centre.x, close.centre.x) },
+    { translateY: whole.centre.y },
+    { scale: between(whole.radii[3], close.radii[3]) / view.radii[3] },
+  ];
+}
+
+const aroundOrigin = (width, height) => ({
+  position: 'absolute',
+  left: -width / 2,
+  top: -height / 2,
+  width,
+  height,
+});
+
+function Whole({ views, motion: { turn, zoom, drawnTurn }, chosen }) {
+  const [hub, , , rim] = views.whole.radii;
+  const placed = useAnimatedStyle(() => ({
+    opacity: interpolate(zoom.get(), [0.3, 0.8], [1, 0], 'clamp'),
+    transform: placement(views, views.whole, zoom.get()),
+  }));
+  const turned = useAnimatedStyle(() => ({ transform: [{ rotate: `${turn.get()}deg` }] }));
+  return (
+    <Animated.View style={[aroundOrigin(2 * rim, 2 * rim), styles.centred, placed]}>
+      <Animated.View style={[StyleSheet.absoluteFill, turned]}>
+        <WholeWheel view={views.whole} turn={drawnTurn} chosen={chosen} />
+      </Animated.View>
+      <View style={{ width: 2 * hub }}>
+        <Text variant="title" center allowFontScaling={false}>
+          {chosen.length}
+        </Text>
+        <Text variant="caption" tone="muted" center allowFontScaling={false}>
+          {`of ${MAX_FLAVOR_NOTES}`}
+        </Text>
+      </View>
+    </Animated.View>
+  );
+}
+
+function Wedge({ category, views, motion: { turn, zoom }, chosen }) {
+  const { left, width, height } = wedgeBox(category, views.close);
+  const placed = useAnimatedStyle(() => ({
+    opacity: interpolate(zoom.get(), [0.2, 0.7], [0, 1], 'clamp'),
+    transform: [
+      ...placement(views, views.close, zoom.get()),
+      { rotate: `${turn.get() + category.middle - 90}deg` },
+      { translateX: left + width / 2 },
+    ],
+  }));
+  return (
+    <Animated.View style={[aroundOrigin(width, height), styles.wedge, placed]}>
+      <WedgeArt category={category} view={views.close} chosen={chosen} />
+    </Animated.View>
+  );
+}
+
+function Stage({ width, height, chosen, onToggle }) {
+  const views = useMemo(
+    () => ({ whole: wholeView(width, height), close: closeView(width, height) }),
+    [width, height],
+  );
+  const motion = useWheelMotion(views, onToggle);
+  const isNear = ({ start, end, middle }) =>
+    Math.abs(turnBetween(middle, facing(motion.drawnTurn))) < (end - start) / 2 + DRAWN_DEGREES;
+  const drawn = { views, motion, chosen };
+
+  return (
+    <>
+      <GestureDetector gesture={motion.gesture}>
+        <View
+          accessible
+          role="img"
+          aria-label="Flavor wheel. The list and the search hold the same notes."
+          collapsable={false}
+          style={styles.stage}
+        >
+          <Whole {...drawn} />
+          {motion.isClose &&
+            CATEGORY_SEGMENTS.filter(isNear).map((category) => (
+              <Wedge key={category.id} category={category} {...drawn} />
+            ))}
+        </View>
+      </GestureDetector>
+      {motion.isClose && (
+        <Touchable label="Show the whole wheel" onPress={motion.showWhole} style={styles.zoomOut}>
+          <WheelMark size={40} />
+        </Touchable>
+      )}
+    </>
+  );
+}
+
+/** The three-ring wheel. Whole, it turns and opens a category; up close, every term is a target. */
+export function FlavorWheel({ chosen, onToggle }) {
+  const [size, onLayout] = useSize();
+  return (
+    <GestureHandlerRootView style={styles.stage}>
+      <View testID="flavor-wheel" onLayout={onLayout} style={styles.stage}>
+        {size && (
+          <Stage width={size.width} height={size.height} chosen={chosen} onToggle={onToggle} />
+        )}
+      </View>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: { flex: 1, overflow: 'hidden' },
+  centred: { alignItems: 'center', justifyContent: 'center' },
+  wedge: { pointerEvents: 'none' },
+  zoomOut: {
+    position: 'absolute',
+    top: space.sm,
+    right: space.sm,
+    padding: 6,
+    borderRadius: radius.round,
+    backgroundColor: colors.page,
+    boxShadow: '0 2px 8px rgba(0, 0, 0, 0.25)',
+  },
+});

@@ -1,0 +1,1 @@
+export { FlavorWheel } from './FlavorWheel';

@@ -1,0 +1,17 @@
+import { colors, TOUCH_SIZE } from '../theme';
+
+const STYLE = { flex: 1, minWidth: 0, height: TOUCH_SIZE, margin: 0, accentColor: colors.primary };
+
+/** The browser's own slider: the community one takes no arrow keys and announces no value. */
+export function Slider({ label, hint, onChange, ...range }) {
+  return (
+    <input
+      type="range"
+      aria-label={label}
+      aria-description={hint}
+      onChange={(event) => onChange(event.target.valueAsNumber)}
+      style={STYLE}
+      {...range}
+    />
+  );
+}

@@ -1,0 +1,9 @@
+import { useState } from 'react';
+
+/** A view's `{width, height}`, null until it is laid out, and the `onLayout` that measures it. */
+export function useSize() {
+  const [size, setSize] = useState(null);
+  // A screen under another one measures zero on the web.
+  const onLayout = ({ nativeEvent: { layout } }) => layout.width > 0 && setSize(layout);
+  return [size, onLayout];
+}

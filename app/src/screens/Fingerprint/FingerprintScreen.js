@@ -1,0 +1,38 @@
+import { periodNamed } from '@coffee-guide/domain/fingerprint/tastings';
+import { useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Screen } from '../../components/Screen';
+import { TopTabs } from '../../components/TopTabs';
+import { useFingerprints } from '../../hooks/useTastings';
+import { space } from '../../theme';
+import { FlavorsPane } from './FlavorsPane';
+import { HistoryPane } from './HistoryPane';
+import { LikesPane } from './LikesPane';
+import { ShareFingerprint } from './ShareFingerprint';
+
+const TABS = [
+  { value: 'flavors', label: 'Flavors' },
+  { value: 'history', label: 'Over time' },
+  { value: 'likes', label: 'What you like' },
+];
+
+export function FingerprintScreen({ route }) {
+  const prints = useFingerprints();
+  const [tab, setTab] = useState('flavors');
+  const [period, setPeriod] = useState(periodNamed(route.params?.period));
+  // With no chart there is no history either, and the first pane says what to do about it.
+  const Pane = { likes: LikesPane, history: prints.all.weights && HistoryPane }[tab] ?? FlavorsPane;
+  return (
+    <Screen
+      title="Flavor fingerprint"
+      actions={<ShareFingerprint print={prints[period]} period={period} />}
+    >
+      <TopTabs tabs={TABS} value={tab} onChange={setTab} />
+      <ScrollView key={tab} tabIndex={0} contentContainerStyle={styles.content}>
+        <Pane prints={prints} period={period} onPeriodChange={setPeriod} />
+      </ScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ content: { paddingBottom: space.xl } });

@@ -1,0 +1,40 @@
+import { countOf } from '@coffee-guide/domain/common/text';
+import { topNotes } from '@coffee-guide/domain/fingerprint/breakdown';
+import { percent, ranked } from '@coffee-guide/domain/fingerprint/weights';
+import { useMemo } from 'react';
+import { FlavorPills } from '../../components/flavor/FlavorPills';
+import { Section } from '../../components/Section';
+import { CategoryRow } from './CategoryRow';
+import { OwnFingerprint } from './OwnFingerprint';
+
+export function FlavorsPane({ prints, period, onPeriodChange }) {
+  const { noteCount, weights, tastings } = prints[period];
+  const notes = useMemo(() => topNotes(tastings).slice(0, 8), [tastings]);
+  return (
+    <>
+      <Section flush>
+        <OwnFingerprint prints={prints} period={period} onPeriodChange={onPeriodChange} />
+      </Section>
+      {weights && (
+        <>
+          <Section title="Your top notes">
+            <FlavorPills notes={notes} />
+          </Section>
+          <Section title="By category">
+            {ranked(weights).map(({ id, name, share }) => (
+              <CategoryRow
+                key={id}
+                categoryId={id}
+                period={period}
+                label={name}
+                note={countOf(Math.round(share * noteCount), 'note')}
+                value={percent(share)}
+                share={share}
+              />
+            ))}
+          </Section>
+        </>
+      )}
+    </>
+  );
+}

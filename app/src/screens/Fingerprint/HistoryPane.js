@@ -1,0 +1,140 @@
+import { countOf } from '@coffee-guide/domain/common/text';
+import {
+  MIN_NOTES_TO_COMPARE,
+  monthLabel,
+  monthsOf,
+  shiftsOf,
+} from '@coffee-guide/domain/fingerprint/history';
+import { sharesInWords } from '@coffee-guide/domain/fingerprint/summary';
+import { percent, ranked } from '@coffee-guide/domain/fingerprint/weights';
+import { CATEGORIES } from '@coffee-guide/domain/flavor/wheel';
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { FlavorPills } from '../../components/flavor/FlavorPills';
+import { flavorColor } from '../../components/flavor/palette';
+import { Pill } from '../../components/Pill';
+import { Section } from '../../components/Section';
+import { Text } from '../../components/Text';
+import { useThisMinute } from '../../hooks/useTastings';
+import { colors, radius, space } from '../../theme';
+
+const MONTHS_AT_A_TIME = 12;
+const LEAST_LABELLED_SHARE = 0.16;
+
+function Shift({ id, name, before, recent }) {
+  const grown = recent > before;
+  return (
+    <View accessible style={styles.shift}>
+      <Pill color={flavorColor(id)} icon={grown ? 'trending-up' : 'trending-down'}>
+        {name}
+      </Pill>
+      <Text variant="small">
+        {`${grown ? 'up' : 'down'} from ${percent(before)} to `}
+        <Text variant="small" weight="bold">
+          {percent(recent)}
+        </Text>
+      </Text>
+    </View>
+  );
+}
+
+function Shifts({ tastings }) {
+  const now = useThisMinute();
+  const shifts = useMemo(() => shiftsOf(tastings, now), [tastings, now]);
+  let caption = `Shows once you have ${MIN_NOTES_TO_COMPARE} notes in the last 90 days, and ${MIN_NOTES_TO_COMPARE} from before.`;
+  if (shifts)
+    caption = shifts.length
+      ? 'The last 90 days against the time before.'
+      : 'Steady: the last 90 days taste much like the time before.';
+  return (
+    <Section title="Grown and faded">
+      <Text variant="small" tone="muted">
+        {caption}
+      </Text>
+      {shifts?.map((shift) => (
+        <Shift key={shift.id} {...shift} />
+      ))}
+    </Section>
+  );
+}
+
+function Month({ month, noteCount, weights }) {
+  return (
+    <View style={styles.month}>
+      <View accessible style={styles.monthHead}>
+        <Text variant="small" weight="medium">
+          {monthLabel(month)}
+        </Text>
+        <Text variant="caption" tone="muted">
+          {`${countOf(noteCount, 'note')}, ${weights ? `${ranked(weights)[0].name} first` : 'too few to chart'}`}
+        </Text>
+      </View>
+      {weights && (
+        <View accessible role="img" aria-label={sharesInWords(weights)} style={styles.bar}>
+          {CATEGORIES.filter(({ id }) => weights[id] > 0).map(({ id }) => (
+            <View
+              key={id}
+              style={[styles.part, { flex: weights[id] * 100, backgroundColor: flavorColor(id) }]}
+            >
+              {weights[id] >= LEAST_LABELLED_SHARE && (
+                <Text variant="caption" weight="medium" allowFontScaling={false}>
+                  {percent(weights[id])}
+                </Text>
+              )}
+            </View>
+          ))}
+        </View>
+      )}
+    </View>
+  );
+}
+
+export function HistoryPane({ prints }) {
+  const { weights, tastings } = prints.all;
+  const months = useMemo(() => monthsOf(tastings), [tastings]);
+  const [shown, setShown] = useState(MONTHS_AT_A_TIME);
+  return (
+    <>
+      <Shifts tastings={tastings} />
+      <Section title="Month by month">
+        <FlavorPills notes={CATEGORIES.map(({ id }) => id).filter((id) => weights[id] > 0)} />
+        {months.slice(0, shown).map((month) => (
+          <Month key={month.month} {...month} />
+        ))}
+        {months.length > shown && (
+          <Button kind="text" onPress={() => setShown(shown + MONTHS_AT_A_TIME)}>
+            Show earlier months
+          </Button>
+        )}
+      </Section>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  shift: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.sm,
+  },
+  month: { gap: space.xs, paddingTop: space.xs },
+  monthHead: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: space.sm,
+  },
+  bar: {
+    height: 28,
+    flexDirection: 'row',
+    gap: 1.5,
+    overflow: 'hidden',
+    borderRadius: radius.sm,
+    backgroundColor: colors.page,
+  },
+  part: { alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,133 @@
+import { countOf } from '@coffee-guide/domain/common/text';
+import { originCount } from '@coffee-guide/domain/fingerprint/likes';
+import { canModerate } from '@coffee-guide/domain/moderation/rules';
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Avatar } from '../../components/Avatar';
+import { Button } from '../../components/Button';
+import { DetailScreen } from '../../components/DetailScreen';
+import { Facts } from '../../components/Facts';
+import { IconButton } from '../../components/IconButton';
+import { Row } from '../../components/Row';
+import { Section } from '../../components/Section';
+import { Text } from '../../components/Text';
+import { useCollection } from '../../hooks/useCollection';
+import { useRemote } from '../../hooks/useRemote';
+import { useFingerprints } from '../../hooks/useTastings';
+import { useUnsent } from '../../hooks/useUnsent';
+import { useUser } from '../../hooks/useUser';
+import { space } from '../../theme';
+import { OwnFingerprint } from '../Fingerprint/OwnFingerprint';
+import { ShareFingerprint } from '../Fingerprint/ShareFingerprint';
+
+function Identity({ user, counts }) {
+  const follows =
+    counts && `${countOf(counts.followers, 'follower')} · ${counts.following} following`;
+  return (
+    <View style={styles.identity}>
+      <Avatar name={user.displayName} size={56} />
+      <View style={styles.words}>
+        <Text variant="title">{user.displayName}</Text>
+        <Text variant="small" tone="muted">
+          {[user.homeCity, follows].filter(Boolean).join(' · ')}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+function Stats() {
+  const bags = useCollection('bags');
+  const facts = [
+    { label: 'Brews', value: useCollection('brews').length },
+    { label: 'Bags', value: bags.length },
+    { label: 'Reviews', value: useCollection('reviews').length },
+    { label: 'Origins', value: useMemo(() => originCount(bags), [bags]) },
+  ];
+  return <Facts facts={facts} columns={4.5} />;
+}
+
+function UnsentRow({ onPress }) {
+  const unsent = useUnsent();
+  if (!unsent.length) return null;
+  const stuck = unsent.filter(({ state }) => state !== 'waiting').length;
+  const subtitle = stuck ? `${stuck} could not be sent` : `${unsent.length} waiting to be sent`;
+  return (
+    <Row
+      icon={stuck ? 'error-outline' : 'cloud-off'}
+      title="Unsent changes"
+      subtitle={subtitle}
+      tinted
+      chevron
+      onPress={onPress}
+    />
+  );
+}
+
+function FingerprintSection({ navigation }) {
+  const prints = useFingerprints();
+  const [period, setPeriod] = useState('90d');
+  return (
+    <Section
+      flush
+      title="Flavor fingerprint"
+      action={<ShareFingerprint print={prints[period]} period={period} />}
+    >
+      <OwnFingerprint prints={prints} period={period} onPeriodChange={setPeriod} />
+      {prints.all.tastings.length > 0 && (
+        <Button
+          kind="text"
+          icon="insights"
+          onPress={() => navigation.navigate('Fingerprint', { period })}
+          style={styles.explore}
+        >
+          Explore your taste
+        </Button>
+      )}
+    </Section>
+  );
+}
+
+export function ProfileScreen({ navigation }) {
+  const user = useUser();
+  const { data: counts } = useRemote('/follows/counts');
+  const open = (screen, params) => () => navigation.navigate(screen, params);
+  return (
+    <DetailScreen
+      title="Profile"
+      actions={<IconButton icon="dynamic-feed" label="Open the feed" onPress={open('Feed')} />}
+    >
+      <Section>
+        <Identity user={user} counts={counts} />
+        <Stats />
+      </Section>
+      <FingerprintSection navigation={navigation} />
+      <UnsentRow onPress={open('Unsent')} />
+      <Row
+        icon="dynamic-feed"
+        title="Feed"
+        subtitle="What friends are drinking, and top brewers near you"
+        chevron
+        onPress={open('Feed')}
+      />
+      <Row
+        icon="group"
+        title="Followers"
+        subtitle={counts?.requests ? `${countOf(counts.requests, 'request')} to answer` : undefined}
+        tinted={counts?.requests > 0}
+        chevron
+        onPress={open('Followers', { list: 'followers' })}
+      />
+      {canModerate(user) && (
+        <Row icon="gavel" title="Moderation" chevron onPress={open('Moderation')} />
+      )}
+      <Row icon="settings" title="Settings" chevron onPress={open('Settings')} />
+    </DetailScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  identity: { flexDirection: 'row', alignItems: 'center', gap: space.lg, marginBottom: space.xs },
+  words: { flex: 1 },
+  explore: { alignSelf: 'center' },
+});
