@@ -1,13 +1,15 @@
-import { dayLabel } from '../common/days.js';
+import { dayLabel, daysBetween } from '../common/days.js';
 
 const MINUTE_MS = 60_000;
 const DAY_MS = 86_400_000;
 const CLOSING_SOON_MS = 30 * MINUTE_MS;
 const WEEKDAYS = ['Sunday', 'Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday'];
 
+export const isOutOfDate = ({ nextChange }, now) =>
+  nextChange != null && Date.parse(nextChange) <= now;
+
 /** True, false, or null when unknown. A stored state is unknown once its next change has passed. */
-export const isOpen = ({ openNow, nextChange }, now) =>
-  nextChange && Date.parse(nextChange) <= now ? null : openNow;
+export const isOpen = (shop, now) => (isOutOfDate(shop, now) ? null : shop.openNow);
 
 /** The first moment after `now` at which one of the shops opens or closes, in ms; or Infinity. */
 export const nextChangeAmong = (shops, now) =>
@@ -16,21 +18,18 @@ export const nextChangeAmong = (shops, now) =>
     return at > now && at < first ? at : first;
   }, Infinity);
 
-// `nextChange` is written in the shop's offset, so its digits are the clock on the shop's wall.
-const wallClock = (nextChange) => new Date(`${nextChange.slice(0, 19)}Z`);
-
-/** Whole days from the shop's today to its next change. */
-function daysUntil(nextChange, now) {
-  const wall = wallClock(nextChange);
-  const wallNow = +now + (wall - Date.parse(nextChange));
-  return Math.floor(wall / DAY_MS) - Math.floor(wallNow / DAY_MS);
+/** The date on the shop's calendar, read from the offset in `nextChange`. Null without one. */
+export function todayAt({ nextChange }, now) {
+  if (!nextChange) return null;
+  const offsetMs = Date.parse(`${nextChange.slice(0, 19)}Z`) - Date.parse(nextChange);
+  return new Date(+now + offsetMs).toISOString().slice(0, 10);
 }
 
 export const weekdayOf = (date) => WEEKDAYS[new Date(date).getUTCDay()];
 
 function momentText(nextChange, now) {
   const [date, time] = [nextChange.slice(0, 10), nextChange.slice(11, 16)];
-  const days = daysUntil(nextChange, now);
+  const days = daysBetween(todayAt({ nextChange }, now), date);
   if (days === 0) return time;
   if (days === 1) return `tomorrow ${time}`;
   if (days < 7) return `${weekdayOf(date).slice(0, 3)} ${time}`;

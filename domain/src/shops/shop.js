@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { between, day, latitude, longitude } from '../common/fields.js';
+import { between, day, latitude, listOf, longitude } from '../common/fields.js';
 import { fold } from '../common/text.js';
 import { metresBetween } from '../common/geo.js';
 import { DEFAULT_RADIUS_M, MAX_RADIUS_M } from '../limits.js';
@@ -33,6 +33,10 @@ export const shop = z.object({
     .string()
     .nullable()
     .describe("When openNow stops being true to life, written in the shop's own UTC offset"),
+});
+
+export const nearbyShops = listOf(shop).extend({
+  centre: z.object({ lat: z.number(), lng: z.number() }).describe('As asked for'),
 });
 
 const span = z.object({ from: z.string(), to: z.string(), certain: z.boolean() });

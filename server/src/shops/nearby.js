@@ -9,7 +9,7 @@ const CACHE_BYTES = 256 * 1024 * 1024;
 const BYTES_PER_CELL = 1024;
 const LONGEST_TURN_MS = 10;
 const DAY_MS = 86_400_000;
-const [HEAD, TAIL] = [Buffer.from('{"items":['), Buffer.from('],"next":null}')];
+const HEAD = Buffer.from('{"items":[');
 
 /** A cell's shops as ready-made JSON. Each starts with a comma; `places` has its lat, lng and end. */
 function pack(shops, version, now) {
@@ -108,6 +108,7 @@ export function openNearby(db) {
     const parts = [];
     for (const packed of packs) collectInside(packed ?? reloaded.shift(), centre, radiusM, parts);
     if (parts.length) parts[0] = parts[0].subarray(1);
-    return Buffer.concat([HEAD].concat(parts, TAIL));
+    const tail = `],"next":null,"centre":{"lat":${centre.lat},"lng":${centre.lng}}}`;
+    return Buffer.concat([HEAD].concat(parts, Buffer.from(tail)));
   };
 }

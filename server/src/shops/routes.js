@@ -1,7 +1,7 @@
 import * as z from 'zod';
-import { listOf, uuid } from '@coffee-guide/domain/common/fields';
+import { uuid } from '@coffee-guide/domain/common/fields';
 import { shopInput } from '@coffee-guide/domain/shops/schema';
-import { nearbyQuery, shop, shopDetail } from '@coffee-guide/domain/shops/shop';
+import { nearbyQuery, nearbyShops, shopDetail } from '@coffee-guide/domain/shops/shop';
 import { notFound } from '../http/refusals.js';
 import { openNearby } from './nearby.js';
 import { weekOf } from './openingHours.js';
@@ -19,7 +19,7 @@ export default async function shopRoutes(app) {
 
   app.get(
     '/shops',
-    { schema: { querystring: nearbyQuery, response: { 200: listOf(shop) } } },
+    { schema: { querystring: nearbyQuery, response: { 200: nearbyShops } } },
     async ({ query }, reply) => {
       const json = await shopsAround(query, query.radius, +app.now());
       return reply.type('application/json; charset=utf-8').send(json);

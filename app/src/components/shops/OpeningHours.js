@@ -1,0 +1,77 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { dayText, isOpen, openText, todayAt, weekdayOf } from '@coffee-guide/domain/shops/hours';
+import { useMinute } from '../../hooks/useMinute';
+import { space, TOUCH_SIZE } from '../../theme';
+import { Icon } from '../Icon';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+
+const ICON_SIZE = 20;
+
+function Week({ shop, now }) {
+  // What the server could not read, such as "by appointment", is still of use to a person.
+  if (!shop.week) return <Text variant="small">{shop.hours}</Text>;
+  return shop.week.map((day) => {
+    const weight = day.date === todayAt(shop, now) ? 'bold' : 'regular';
+    return (
+      <View key={day.date} accessible style={styles.day}>
+        <Text variant="small" weight={weight}>
+          {weekdayOf(day.date)}
+        </Text>
+        <Text
+          variant="small"
+          weight={weight}
+          tone={day.spans.length ? 'text' : 'muted'}
+          style={styles.spans}
+        >
+          {dayText(day)}
+        </Text>
+      </View>
+    );
+  });
+}
+
+/** "Open until 18:00", which unfolds to the week's hours. All times are the shop's own. */
+export function OpeningHours({ shop }) {
+  const now = useMinute();
+  const [unfolded, setUnfolded] = useState(false);
+  const open = isOpen(shop, now);
+  const tone = open ? 'success' : shop.hours ? 'text' : 'muted';
+
+  const line = (
+    <>
+      <Icon name="schedule" size={ICON_SIZE} tone={open ? 'success' : 'muted'} />
+      <Text tone={tone} weight={open ? 'medium' : 'regular'} style={styles.words}>
+        {openText(shop, now) ?? (shop.hours ? 'Opening hours' : 'Hours unknown')}
+      </Text>
+    </>
+  );
+  if (!shop.hours) return <View style={styles.line}>{line}</View>;
+
+  return (
+    <View>
+      <Touchable
+        aria-expanded={unfolded}
+        onPress={() => setUnfolded(!unfolded)}
+        style={styles.line}
+      >
+        {line}
+        <Icon name={unfolded ? 'expand-less' : 'expand-more'} tone="muted" />
+      </Touchable>
+      {unfolded && (
+        <View style={styles.week}>
+          <Week shop={shop} now={now} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { minHeight: TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: space.md },
+  words: { flex: 1 },
+  week: { gap: space.xs, paddingLeft: ICON_SIZE + space.md, paddingBottom: space.sm },
+  day: { flexDirection: 'row', gap: space.md },
+  spans: { flex: 1, textAlign: 'right' },
+});

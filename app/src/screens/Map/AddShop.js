@@ -1,0 +1,109 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useMemo, useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { metresBetween } from '@coffee-guide/domain/common/geo';
+import { distanceText } from '@coffee-guide/domain/shops/distance';
+import { cameraOn } from '@coffee-guide/domain/shops/mercator';
+import { shopInput } from '@coffee-guide/domain/shops/schema';
+import { findDuplicate, nearbyQuery } from '@coffee-guide/domain/shops/shop';
+import { client } from '../../client';
+import { Field } from '../../components/Field';
+import { FormScreen } from '../../components/FormScreen';
+import { Icon } from '../../components/Icon';
+import { Notice } from '../../components/Notice';
+import { toast } from '../../components/Overlays';
+import { FormText } from '../../components/TextField';
+import { useMinute } from '../../hooks/useMinute';
+import { useNearbyShops } from '../../hooks/useNearbyShops';
+import { usePosition } from '../../hooks/usePosition';
+import { useSettled } from '../../hooks/useSettled';
+import { colors, radius } from '../../theme';
+import { MapButtons } from './MapButtons';
+import { MapCanvas } from './MapCanvas';
+import { useShopMarkers } from './useShopMarkers';
+
+const STREET_ZOOM = 17;
+const MAP_HEIGHT = 300;
+const PIN_HEIGHT = 48;
+const AT_YOUR_FEET_M = 5;
+const resolver = zodResolver(shopInput.pick({ name: true }));
+
+function pinHint(camera, position) {
+  const move = 'Drag the map until the pin is on the café.';
+  if (!camera || !position) return move;
+  const metres = metresBetween(position, camera);
+  return `${move} It is ${metres < AT_YOUR_FEET_M ? 'where you are' : `${distanceText(metres)} from you`} now.`;
+}
+
+export function AddShop({ navigation, route: { params } }) {
+  const form = useForm({ resolver, defaultValues: { name: params?.name ?? '' } });
+  const name = useWatch({ control: form.control, name: 'name' });
+  const now = useMinute();
+  const { position, origin } = usePosition({ precise: true });
+
+  const [size, setSize] = useState({ width: MAP_HEIGHT, height: MAP_HEIGHT });
+  const [moved, setMoved] = useState(() => {
+    const { data: given } = nearbyQuery.safeParse(params);
+    return given && cameraOn(given, STREET_ZOOM);
+  });
+  const camera = useMemo(() => moved ?? (origin && cameraOn(origin, STREET_ZOOM)), [moved, origin]);
+
+  const { shops } = useNearbyShops(useSettled(camera));
+  const markers = useShopMarkers({ shops, position, camera, size, now });
+  const duplicate = camera && findDuplicate({ ...camera, name }, shops);
+
+  async function save(values) {
+    const shop =
+      duplicate ?? (await client.create('shops', { ...values, lat: camera.lat, lng: camera.lng }));
+    toast(duplicate ? 'This café was already on the map' : 'Café added');
+    navigation.replace('ShopDetail', { shopId: shop.id });
+  }
+
+  return (
+    <FormScreen
+      title="Add a café"
+      form={form}
+      onSave={save}
+      saveDisabled={!camera}
+      saveLabel={duplicate ? 'Open that café' : 'Add café'}
+    >
+      <FormText form={form} name="name" label="Name" autoCapitalize="words" autoCorrect={false} />
+      {duplicate && <Notice>{duplicate.name} is already on the map here.</Notice>}
+      <Field label="Where is it?" hint={pinHint(camera, position)}>
+        <MapCanvas
+          camera={camera}
+          onCameraChange={setMoved}
+          size={size}
+          onSize={setSize}
+          markers={markers}
+          ringsAround={position}
+          style={styles.map}
+        >
+          <View style={styles.pin}>
+            <Icon name="place" size={PIN_HEIGHT} tone="error" />
+          </View>
+          {camera && (
+            <MapButtons
+              camera={camera}
+              onCameraChange={setMoved}
+              onRecentre={() => setMoved(null)}
+              located={Boolean(position)}
+            />
+          )}
+        </MapCanvas>
+      </Field>
+    </FormScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { height: MAP_HEIGHT, borderRadius: radius.md, borderWidth: 1, borderColor: colors.border },
+  // The glyph's tip is a twelfth of its size above its lower edge.
+  pin: {
+    position: 'absolute',
+    alignSelf: 'center',
+    bottom: MAP_HEIGHT / 2 - PIN_HEIGHT / 12,
+    pointerEvents: 'none',
+  },
+});

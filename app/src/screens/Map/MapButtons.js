@@ -1,0 +1,44 @@
+import { StyleSheet, View } from 'react-native';
+import { cameraOn, MAX_ZOOM, MIN_ZOOM } from '@coffee-guide/domain/shops/mercator';
+import { IconButton } from '../../components/IconButton';
+import { colors, radius, space } from '../../theme';
+
+export const FLOATING = {
+  backgroundColor: colors.page,
+  borderRadius: radius.md,
+  boxShadow: '0 1px 5px rgba(0, 0, 0, 0.22)',
+};
+
+export function MapButtons({ camera, onCameraChange, onRecentre, located }) {
+  const zoomBy = (steps) => onCameraChange(cameraOn(camera, camera.zoom + steps));
+  return (
+    <View style={styles.corner}>
+      <View style={FLOATING}>
+        <IconButton
+          icon="add"
+          label="Zoom in"
+          disabled={camera.zoom >= MAX_ZOOM}
+          onPress={() => zoomBy(1)}
+        />
+        <IconButton
+          icon="remove"
+          label="Zoom out"
+          disabled={camera.zoom <= MIN_ZOOM}
+          onPress={() => zoomBy(-1)}
+        />
+      </View>
+      <View style={FLOATING}>
+        <IconButton
+          icon={located ? 'my-location' : 'home'}
+          tone="primary"
+          label="Recentre"
+          onPress={onRecentre}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  corner: { position: 'absolute', right: space.md, bottom: space.xl, gap: space.sm },
+});

@@ -1,0 +1,63 @@
+import { useCallback, useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { loadStreetMap } from '../../device/map';
+import { useOnline } from '../../hooks/useOnline';
+import { useServerOptions } from '../../hooks/useServerOptions';
+import { colors } from '../../theme';
+import { PlainMap } from './PlainMap';
+
+/** Fetches the street map's code, and again after a failure once the connection changes. */
+function useStreetMap(token) {
+  const online = useOnline();
+  const [state, setState] = useState({ StreetMap: null, ready: false });
+  const onReady = useCallback(
+    () => setState((old) => (old.ready ? old : { ...old, ready: true })),
+    [],
+  );
+  // A map that has drawn once stays: one missing tile is no reason to take the streets away.
+  const onFailure = useCallback(
+    () => setState((old) => (old.ready ? old : { ...old, StreetMap: null })),
+    [],
+  );
+
+  useEffect(() => {
+    if (token)
+      loadStreetMap().then((StreetMap) => setState((old) => ({ ...old, StreetMap })), onFailure);
+  }, [token, online, onFailure]);
+  return { ...state, onReady, onFailure };
+}
+
+/**
+ * Draws `markers` for a `camera`. The plain ground shows at once, and stays unless there is a
+ * Mapbox token and its streets arrive. `children` float above.
+ */
+export function MapCanvas({ size, onSize, ringsAround, style, children, ...view }) {
+  const { mapboxToken } = useServerOptions();
+  const { StreetMap, ready, ...handlers } = useStreetMap(mapboxToken);
+  const hasStreets = ready && Boolean(mapboxToken);
+
+  function measure({ nativeEvent: { layout } }) {
+    // A hidden screen has no size.
+    if (layout.width > 0 && layout.height > 0)
+      onSize({ width: layout.width, height: layout.height });
+  }
+
+  return (
+    <View role="region" aria-label="Map of cafés" onLayout={measure} style={[styles.canvas, style]}>
+      {view.camera && mapboxToken && StreetMap ? (
+        <StreetMap
+          token={mapboxToken}
+          {...view}
+          {...handlers}
+          markers={ready ? view.markers : []}
+        />
+      ) : null}
+      {view.camera && !hasStreets && <PlainMap {...view} size={size} ringsAround={ringsAround} />}
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  canvas: { overflow: 'hidden', backgroundColor: colors.surface },
+});

@@ -1,0 +1,145 @@
+import { useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { metresBetween } from '@coffee-guide/domain/common/geo';
+import { searchShops } from '@coffee-guide/domain/shops/search';
+import { CityPicker } from '../../components/CityPicker';
+import { IconButton } from '../../components/IconButton';
+import { Notice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import { useMinute } from '../../hooks/useMinute';
+import { useNearbyShops } from '../../hooks/useNearbyShops';
+import { useOnline } from '../../hooks/useOnline';
+import { usePosition } from '../../hooks/usePosition';
+import { useUser } from '../../hooks/useUser';
+import { FilterBar } from './FilterBar';
+import { MapView } from './MapView';
+import { ResultsBar } from './ResultsBar';
+import { ShopList } from './ShopList';
+import { emptyAdvice, headlineOf, whereText } from './wording';
+
+// Further off than this, the distance from the user no longer helps to choose between cafés.
+const SAME_TOWN_M = 15_000;
+const NO_FILTERS = [];
+
+function Banner({ fromCache, status, onEnable }) {
+  const online = useOnline();
+  if (fromCache) {
+    return (
+      <Notice banner kind="warning" icon="cloud-off">
+        {online ? 'The server is not answering.' : 'You are offline.'} Showing the saved area.
+      </Notice>
+    );
+  }
+  if (status !== 'denied' && status !== 'unavailable') return null;
+  return (
+    <Notice
+      banner
+      icon="location-off"
+      actions={[{ label: status === 'denied' ? 'Enable' : 'Try again', onPress: onEnable }]}
+    >
+      Enable location to see nearby shops
+    </Notice>
+  );
+}
+
+export function MapTab({ navigation, route }) {
+  const showsList = route.params?.view === 'list';
+  const setShowsList = (shows) => navigation.setParams({ view: shows ? 'list' : undefined });
+  const now = useMinute();
+  const homeCity = useUser()?.homeCity;
+  const { status, position, origin: ownPlace, enable } = usePosition();
+
+  // A city that was picked, which has a name, or a spot that was searched.
+  const [visited, setVisited] = useState(null);
+  const [moved, setMoved] = useState(null);
+  const [pickingCity, setPickingCity] = useState(false);
+  const [query, setQuery] = useState('');
+  const [filters, setFilters] = useState(NO_FILTERS);
+
+  const wanted = visited ?? ownPlace;
+  const isNearUser = position && metresBetween(position, wanted) <= SAME_TOWN_M;
+  const origin = isNearUser ? position : wanted;
+  const { shops, centre, fromCache, ...reading } = useNearbyShops(wanted, origin);
+
+  const settledQuery = useDeferredValue(query);
+  const found = useMemo(
+    () => searchShops(shops, { query: settledQuery, filters }, now),
+    [shops, settledQuery, filters, now],
+  );
+
+  const openShop = useCallback(
+    (shopId) => navigation.navigate('ShopDetail', { shopId }),
+    [navigation],
+  );
+  const lookingAt = moved ?? visited;
+  const addShop = () =>
+    navigation.navigate('AddShop', {
+      ...(lookingAt && { lat: lookingAt.lat.toFixed(5), lng: lookingAt.lng.toFixed(5) }),
+      ...(query.trim() && { name: query.trim() }),
+    });
+
+  const visitCity = useCallback((city) => {
+    setVisited(city);
+    setMoved(null);
+  }, []);
+  const goBack = useCallback(() => visitCity(null), [visitCity]);
+
+  function search(text) {
+    // The keyboard would cover the results under the map.
+    if (!query && text) setShowsList(true);
+    setQuery(text);
+  }
+
+  const empty = emptyAdvice(
+    { hasShops: shops.length > 0, query: settledQuery, filters },
+    { addShop, pickCity: () => setPickingCity(true), clearFilters: () => setFilters(NO_FILTERS) },
+  );
+  const results = { found, now, empty, onShop: openShop, ...reading };
+  const bar = (
+    <ResultsBar
+      headline={headlineOf(found, reading)}
+      where={whereText({ isSavedArea: centre !== wanted, visited, position, homeCity, ownPlace })}
+      showsList={showsList}
+      onToggle={() => setShowsList(!showsList)}
+      onAR={() => navigation.navigate('AR')}
+    />
+  );
+
+  return (
+    <Screen
+      search={{ label: 'Search cafés', value: query, onChange: search }}
+      actions={
+        <>
+          <IconButton
+            icon="travel-explore"
+            label="Look at another city"
+            onPress={() => setPickingCity(true)}
+          />
+          <IconButton icon="add-location-alt" label="Add a café" onPress={addShop} />
+        </>
+      }
+    >
+      <FilterBar
+        filters={filters}
+        onChange={setFilters}
+        place={visited && (visited.name ?? 'This area')}
+        onLeavePlace={goBack}
+      />
+      <Banner fromCache={fromCache} status={visited ? 'found' : status} onEnable={enable} />
+      <MapView
+        {...results}
+        moved={moved}
+        onMove={setMoved}
+        hidden={showsList}
+        bar={bar}
+        centre={centre}
+        origin={origin}
+        position={position}
+        onSearchHere={({ lat, lng }) => setVisited({ lat, lng })}
+        onRecentre={goBack}
+      />
+      {showsList && bar}
+      {showsList && <ShopList {...results} onAdd={addShop} />}
+      {pickingCity && <CityPicker onPick={visitCity} onClose={() => setPickingCity(false)} />}
+    </Screen>
+  );
+}

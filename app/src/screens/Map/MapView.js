@@ -1,0 +1,153 @@
+import { useCallback, useMemo, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { metresBetween } from '@coffee-guide/domain/common/geo';
+import { countOf } from '@coffee-guide/domain/common/text';
+import { cameraOn, isInView, zoomToHold } from '@coffee-guide/domain/shops/mercator';
+import { Button } from '../../components/Button';
+import { List } from '../../components/List';
+import { Sheet } from '../../components/Sheet';
+import { radius, space, TOUCH_SIZE } from '../../theme';
+import { FLOATING, MapButtons } from './MapButtons';
+import { MapCanvas } from './MapCanvas';
+import { Nearest } from './Nearest';
+import { ShopRow } from './ShopRow';
+import { useShopMarkers } from './useShopMarkers';
+
+const SHOPS_IN_FIRST_VIEW = 10;
+const CLOSEST_FIRST_ZOOM = 16.5;
+const EMPTY_ZOOM = 12.5;
+const EDGE_MARGIN = 36;
+const SEARCH_AGAIN_M = 1000;
+const SAME_BUILDING_M = 4;
+const NONE = [];
+
+const inset = ({ width, height }) => ({
+  width: width - 2 * EDGE_MARGIN,
+  height: height - 2 * EDGE_MARGIN,
+});
+
+/** Close enough to tell the nearest cafés apart, whether they are 50 m or 2 km away. */
+function firstZoom(shops, centre, size) {
+  if (shops.length === 0) return EMPTY_ZOOM;
+  const zooms = shops.map((shop) => zoomToHold([shop], centre, inset(size))).sort((a, b) => b - a);
+  return Math.min(CLOSEST_FIRST_ZOOM, zooms[Math.min(SHOPS_IN_FIRST_VIEW, zooms.length) - 1]);
+}
+
+/**
+ * The map, the results `bar`, and the nearest cafés in view. The camera frames the results around
+ * `centre` until the user has `moved` it. While `hidden` it draws nothing, but keeps its place and tiles.
+ */
+export function MapView({
+  found,
+  centre,
+  origin,
+  position,
+  now,
+  hidden,
+  bar,
+  moved,
+  onMove,
+  onShop,
+  onSearchHere,
+  onRecentre,
+  ...state
+}) {
+  const { width, height } = useWindowDimensions();
+  const [size, setSize] = useState({ width, height: height / 2 });
+  const [stacked, setStacked] = useState(null);
+
+  const shops = useMemo(
+    () => (hidden ? NONE : [...found.matches, ...found.mightFit]),
+    [found, hidden],
+  );
+  const framing = useMemo(
+    () => centre && cameraOn(centre, firstZoom(shops, centre, size)),
+    [shops, centre, size],
+  );
+  const camera = moved ?? framing;
+
+  const openCluster = useCallback(
+    (members) => {
+      const mean = (key) => members.reduce((sum, shop) => sum + shop[key], 0) / members.length;
+      const middle = { lat: mean('lat'), lng: mean('lng') };
+      if (members.every((shop) => metresBetween(middle, shop) < SAME_BUILDING_M))
+        return setStacked(members);
+      onMove(cameraOn(middle, zoomToHold(members, middle, inset(size))));
+    },
+    [size, onMove],
+  );
+  const markers = useShopMarkers({
+    shops,
+    position,
+    camera,
+    size,
+    now,
+    onShop,
+    onCluster: openCluster,
+  });
+  const inView = camera ? shops.filter((shop) => isInView(shop, camera, size)) : NONE;
+
+  function openStacked(shopId) {
+    setStacked(null);
+    onShop(shopId);
+  }
+
+  return (
+    <View style={hidden ? styles.hidden : styles.fill}>
+      <MapCanvas
+        camera={camera}
+        onCameraChange={onMove}
+        size={size}
+        onSize={setSize}
+        markers={hidden ? NONE : markers}
+        ringsAround={origin}
+        style={styles.fill}
+      >
+        {camera && (
+          <MapButtons
+            camera={camera}
+            onCameraChange={onMove}
+            onRecentre={onRecentre}
+            located={Boolean(position)}
+          />
+        )}
+        {moved && centre && metresBetween(moved, centre) > SEARCH_AGAIN_M && (
+          <Button
+            kind="text"
+            icon="search"
+            onPress={() => onSearchHere(moved)}
+            style={styles.searchHere}
+          >
+            Search this area
+          </Button>
+        )}
+      </MapCanvas>
+      {!hidden && bar}
+      {!hidden && (
+        <Nearest shops={inView.length ? inView : shops} now={now} onShop={onShop} {...state} />
+      )}
+      {stacked && (
+        <Sheet title={`${countOf(stacked.length, 'café')} here`} onClose={() => setStacked(null)}>
+          <List
+            items={stacked}
+            renderRow={(shop) => <ShopRow shop={shop} now={now} onPress={openStacked} />}
+          />
+        </Sheet>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  hidden: { display: 'none' },
+  searchHere: {
+    ...FLOATING,
+    position: 'absolute',
+    top: space.md,
+    alignSelf: 'center',
+    minHeight: TOUCH_SIZE,
+    paddingHorizontal: space.lg,
+    borderRadius: radius.round,
+  },
+});

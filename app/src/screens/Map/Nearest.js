@@ -1,0 +1,61 @@
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Wrap } from '../../components/Pill';
+import { Skeleton } from '../../components/Skeleton';
+import { Text } from '../../components/Text';
+import { errorMessage } from '../../data/errors';
+import { space, TOUCH_SIZE } from '../../theme';
+import { ShopRow } from './ShopRow';
+
+const ROW_HEIGHT = 75;
+const TALL_WINDOW = 700;
+
+function Advice({ message, actions }) {
+  return (
+    <View style={styles.advice}>
+      <Text variant="small" tone="muted">
+        {message}
+      </Text>
+      <Wrap>
+        {actions.map(({ label, ...action }, index) => (
+          <Button
+            key={label}
+            kind={index === 0 ? 'primary' : 'text'}
+            style={styles.action}
+            {...action}
+          >
+            {label}
+          </Button>
+        ))}
+      </Wrap>
+    </View>
+  );
+}
+
+/** The first cafés, under the map. Rows come and go in a fixed height, so the map does not jump. */
+export function Nearest({ shops, now, onShop, loading, error, refresh, empty }) {
+  const { height, fontScale } = useWindowDimensions();
+  const rows = height / fontScale >= TALL_WINDOW ? 2 : 1;
+
+  if (!loading && shops.length === 0) {
+    const retry = { label: 'Try again', icon: 'refresh', onPress: () => refresh() };
+    return <Advice {...(error ? { message: errorMessage(error), actions: [retry] } : empty)} />;
+  }
+  return (
+    <ScrollView style={[styles.rows, { height: rows * ROW_HEIGHT * Math.max(1, fontScale) }]}>
+      {loading ? (
+        <Skeleton rows={rows} />
+      ) : (
+        shops
+          .slice(0, rows)
+          .map((shop) => <ShopRow key={shop.id} shop={shop} now={now} onPress={onShop} />)
+      )}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  rows: { flexGrow: 0, flexShrink: 0 },
+  advice: { gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.md },
+  action: { minHeight: TOUCH_SIZE },
+});

@@ -1,0 +1,173 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '../../components/Icon';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { colors, radius, TOUCH_SIZE } from '../../theme';
+
+/** Every marker fills this box around its place, since Android cuts off what sticks out. */
+export const MARKER_BOX = { width: 104, height: 68 };
+export const PIN_SIZE = 30;
+export const NAME_HEIGHT = 16;
+
+// The icon says what the colour says, for those who cannot tell the colours apart.
+const LOOKS = {
+  true: {
+    icon: 'local-cafe',
+    tone: 'onPrimary',
+    box: { backgroundColor: colors.primary, borderColor: colors.page },
+  },
+  null: {
+    icon: 'local-cafe',
+    tone: 'primary',
+    box: { backgroundColor: colors.page, borderColor: colors.primary },
+  },
+  false: {
+    icon: 'bedtime',
+    tone: 'muted',
+    box: { backgroundColor: colors.line, borderColor: colors.page },
+  },
+};
+
+const PinText = (props) => (
+  <Text variant="caption" weight="bold" allowFontScaling={false} {...props} />
+);
+
+function Marker({ id, label, onPress, name, children }) {
+  return (
+    <View style={styles.box}>
+      {onPress ? (
+        <Touchable label={label} onPress={() => onPress(id)} style={styles.target}>
+          {children}
+        </Touchable>
+      ) : (
+        children
+      )}
+      {name ? (
+        <View aria-hidden style={styles.nameLine}>
+          <PinText weight="medium" numberOfLines={1} style={styles.name}>
+            {name}
+          </PinText>
+        </View>
+      ) : null}
+    </View>
+  );
+}
+
+/** `open` is true, false or null. `doubtful` marks a café that only might fit the filters. */
+export const ShopPin = memo(function ShopPin({ open, rating, doubtful, ...marker }) {
+  const { icon, tone, box } = LOOKS[open];
+  return (
+    <Marker {...marker}>
+      <View style={[styles.pin, box, doubtful && styles.doubtful]}>
+        <Icon name={icon} size={16} tone={tone} />
+        {rating ? <PinText tone={tone}>{rating.toFixed(1)}</PinText> : null}
+      </View>
+    </Marker>
+  );
+});
+
+/** Several cafés: their number, ringed when one is open, with the best rating among them. */
+export const ClusterPin = memo(function ClusterPin({ count, anyOpen, bestRating, ...marker }) {
+  return (
+    <Marker {...marker}>
+      <View
+        style={[
+          styles.pin,
+          styles.cluster,
+          count >= 10 && styles.large,
+          anyOpen && styles.someOpen,
+        ]}
+      >
+        <PinText variant="small" tone="primary">
+          {count}
+        </PinText>
+      </View>
+      {bestRating ? (
+        <View style={styles.best}>
+          <Icon name="star" size={10} tone="star" />
+          <PinText style={styles.bestDigits}>{bestRating.toFixed(1)}</PinText>
+        </View>
+      ) : null}
+    </Marker>
+  );
+});
+
+export function YouAreHere() {
+  return (
+    <View style={styles.box}>
+      <View accessible role="img" aria-label="You are here" style={styles.halo}>
+        <View style={styles.you} />
+      </View>
+    </View>
+  );
+}
+
+const centred = { alignItems: 'center', justifyContent: 'center' };
+const shadow = '0 1px 3px rgba(0, 0, 0, 0.25)';
+
+const styles = StyleSheet.create({
+  box: { ...MARKER_BOX, ...centred, pointerEvents: 'box-none' },
+  target: { ...centred, height: TOUCH_SIZE },
+  pin: {
+    ...centred,
+    flexDirection: 'row',
+    gap: 2,
+    minWidth: PIN_SIZE,
+    height: PIN_SIZE,
+    paddingHorizontal: 5,
+    borderWidth: 2,
+    borderRadius: radius.round,
+    boxShadow: shadow,
+  },
+  doubtful: { borderStyle: 'dashed' },
+  cluster: { minWidth: 32, height: 32, backgroundColor: colors.fill, borderColor: colors.page },
+  large: { minWidth: 38, height: 38 },
+  someOpen: { borderColor: colors.accent },
+  best: {
+    ...centred,
+    position: 'absolute',
+    top: -2,
+    left: 24,
+    width: 32,
+    flexDirection: 'row',
+    borderRadius: radius.round,
+    backgroundColor: colors.page,
+    boxShadow: shadow,
+  },
+  bestDigits: { fontSize: 10, lineHeight: 14 },
+  nameLine: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 2,
+    alignItems: 'center',
+    pointerEvents: 'none',
+  },
+  name: {
+    maxWidth: '100%',
+    fontSize: 11,
+    lineHeight: NAME_HEIGHT,
+    paddingHorizontal: 4,
+    borderRadius: 4,
+    overflow: 'hidden',
+    backgroundColor: `${colors.page}CC`,
+  },
+  halo: {
+    ...centred,
+    width: 36,
+    height: 36,
+    borderRadius: radius.round,
+    backgroundColor: `${colors.accent}55`,
+    pointerEvents: 'none',
+  },
+  you: {
+    width: 18,
+    height: 18,
+    borderRadius: radius.round,
+    borderWidth: 3,
+    borderColor: colors.page,
+    backgroundColor: colors.accent,
+    boxShadow: shadow,
+  },
+});

@@ -1,0 +1,62 @@
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { TRAIT_MATCH_REVIEWS } from '@coffee-guide/domain/shops/search';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { List } from '../../components/List';
+import { MapCredit } from '../../components/shops/MapCredit';
+import { Text } from '../../components/Text';
+import { space } from '../../theme';
+import { ShopRow } from './ShopRow';
+
+const MIGHT_FIT = { id: 'might-fit' };
+const typeOf = (item) => (item === MIGHT_FIT ? 'heading' : 'shop');
+
+function MightFitHeading() {
+  return (
+    <View style={styles.heading}>
+      <Text role="heading" aria-level={2} variant="label">
+        Might fit
+      </Text>
+      <Text variant="caption" tone="muted">
+        Not yet confirmed by {TRAIT_MATCH_REVIEWS} reviews
+      </Text>
+    </View>
+  );
+}
+
+export function ShopList({ found: { matches, mightFit }, empty, now, onShop, onAdd, ...list }) {
+  const items = useMemo(
+    () => (mightFit.length ? [...matches, MIGHT_FIT, ...mightFit] : matches),
+    [matches, mightFit],
+  );
+  const footer = items.length > 0 && (
+    <View style={styles.footer}>
+      <Button kind="text" icon="add-location-alt" onPress={onAdd}>
+        Add a missing café
+      </Button>
+      <MapCredit />
+    </View>
+  );
+  return (
+    <List
+      {...list}
+      items={items}
+      getItemType={typeOf}
+      renderRow={(item) =>
+        item === MIGHT_FIT ? (
+          <MightFitHeading />
+        ) : (
+          <ShopRow shop={item} now={now} onPress={onShop} />
+        )
+      }
+      empty={<EmptyState {...empty} />}
+      footer={footer || null}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { paddingHorizontal: space.lg, paddingTop: space.md, paddingBottom: space.sm },
+  footer: { alignItems: 'center', paddingTop: space.md },
+});

@@ -1,0 +1,56 @@
+import { memo } from 'react';
+import { distanceText } from '@coffee-guide/domain/shops/distance';
+import { isOpen, openText } from '@coffee-guide/domain/shops/hours';
+import { traitsOf } from '@coffee-guide/domain/shops/search';
+import { Icon } from '../../components/Icon';
+import { Row } from '../../components/Row';
+import { TRAIT_LOOKS } from '../../components/shops/traitLooks';
+import { syncLabel } from '../../components/SyncNotice';
+import { Text } from '../../components/Text';
+import { Thumb } from '../../components/Thumb';
+import { colors } from '../../theme';
+
+const joined = (parts) => parts.filter(Boolean).join(' · ');
+
+function Picture({ rating, open }) {
+  const tone = open ? 'onPrimary' : open === false ? 'muted' : 'primary';
+  const color = open ? colors.primary : open === false ? colors.line : colors.fill;
+  return (
+    <Thumb color={color}>
+      <Icon name={open === false ? 'bedtime' : 'local-cafe'} size={rating ? 18 : 24} tone={tone} />
+      {rating ? (
+        <Text aria-hidden variant="small" weight="bold" tone={tone} allowFontScaling={false}>
+          {rating.toFixed(1)}
+        </Text>
+      ) : null}
+    </Thumb>
+  );
+}
+
+export const ShopRow = memo(function ShopRow({ shop, now, onPress }) {
+  const open = isOpen(shop, now);
+  const traits = traitsOf(shop).map((trait) => TRAIT_LOOKS[trait]);
+  const detail =
+    joined([...traits.map(({ label }) => label), shop.reason]) || shop.address.split(',')[0];
+  return (
+    <Row
+      title={shop.name}
+      subtitle={joined([distanceText(shop.distanceM), syncLabel(shop.sync) ?? openText(shop, now)])}
+      leading={<Picture rating={shop.rating} open={open} />}
+      tinted={open}
+      dots={traits.map(({ color }) => color)}
+      rating={shop.rating}
+      onPress={() => onPress(shop.id)}
+    >
+      {detail ? (
+        <Text
+          variant="caption"
+          tone={shop.reason ? 'primary' : 'muted'}
+          numberOfLines={shop.reason ? 2 : 1}
+        >
+          {detail}
+        </Text>
+      ) : null}
+    </Row>
+  );
+});

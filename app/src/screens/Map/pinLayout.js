@@ -1,0 +1,63 @@
+import Supercluster from 'supercluster';
+import { isOpen } from '@coffee-guide/domain/shops/hours';
+import { isInView, offsetOf } from '@coffee-guide/domain/shops/mercator';
+import { MARKER_BOX, NAME_HEIGHT, PIN_SIZE } from './Pins';
+
+const CLUSTER_RADIUS = 48;
+const WHOLE_WORLD = [-180, -90, 180, 90];
+const AVERAGE_LETTER_WIDTH = 6;
+
+/** Groups the shops that would overlap at a zoom, as `{id, lat, lng, shops, openCount, bestRating}`. */
+export function groupShops(shops, zoom, now) {
+  const level = Math.floor(zoom);
+  // One level only: building all twenty would cost more than a keystroke may.
+  const index = new Supercluster({
+    minZoom: level,
+    maxZoom: level,
+    radius: CLUSTER_RADIUS / 2 ** (zoom - level),
+  });
+  index.load(
+    shops.map((shop) => ({
+      properties: { shop },
+      geometry: { type: 'Point', coordinates: [shop.lng, shop.lat] },
+    })),
+  );
+
+  return index.getClusters(WHOLE_WORLD, level).map((feature) => {
+    const leaves = feature.properties.cluster ? index.getLeaves(feature.id, Infinity) : [feature];
+    const members = leaves.map(({ properties }) => properties.shop);
+    const [lng, lat] = feature.geometry.coordinates;
+    return {
+      id: members[0].id,
+      lat,
+      lng,
+      shops: members,
+      openCount: members.filter((shop) => isOpen(shop, now)).length,
+      bestRating: members.reduce((best, { rating }) => Math.max(best, rating ?? 0), 0),
+    };
+  });
+}
+
+const overlap = (a, b) =>
+  Math.abs(a.x - b.x) < (a.width + b.width) / 2 && Math.abs(a.y - b.y) < (a.height + b.height) / 2;
+
+/** The groups in or near the view. A lone shop is `named` if its name covers no pin or other name. */
+export function groupsInView(groups, camera, size, keptClear = []) {
+  const visible = groups.filter((group) => isInView(group, camera, size, MARKER_BOX.width / 2));
+  const pinBox = (place) => ({
+    ...offsetOf(place, camera),
+    width: PIN_SIZE + (place.bestRating ? 26 : 4),
+    height: PIN_SIZE + 2,
+  });
+  const taken = [...visible, ...keptClear].map(pinBox);
+
+  return visible.map((group, index) => {
+    if (group.shops.length > 1) return group;
+    const { x, y } = taken[index];
+    const width = Math.min(MARKER_BOX.width, group.shops[0].name.length * AVERAGE_LETTER_WIDTH + 8);
+    const name = { x, y: y + PIN_SIZE / 2 + NAME_HEIGHT / 2 + 2, width, height: NAME_HEIGHT };
+    if (taken.some((box) => overlap(box, name))) return group;
+    taken.push(name);
+    return { ...group, named: true };
+  });
+}

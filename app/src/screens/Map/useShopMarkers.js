@@ -1,0 +1,73 @@
+import { useMemo } from 'react';
+import { countOf } from '@coffee-guide/domain/common/text';
+import { isOpen } from '@coffee-guide/domain/shops/hours';
+import { groupShops, groupsInView } from './pinLayout';
+import { ClusterPin, ShopPin, YouAreHere } from './Pins';
+
+const STATE_WORDS = { true: 'open', false: 'closed' };
+const spoken = (...parts) => parts.filter(Boolean).join(', ');
+
+function pinFor({ id, shops, named, openCount, bestRating }, now, { onShop, onCluster }) {
+  if (shops.length > 1) {
+    const label = spoken(
+      countOf(shops.length, 'café'),
+      openCount && `${openCount} open`,
+      bestRating && `best rated ${bestRating}`,
+    );
+    return (
+      <ClusterPin
+        id={id}
+        label={label}
+        count={shops.length}
+        anyOpen={openCount > 0}
+        bestRating={bestRating}
+        onPress={onCluster}
+      />
+    );
+  }
+  const [{ name, rating, reason }] = shops;
+  const open = isOpen(shops[0], now);
+  const label = spoken(
+    `Pin: ${name}`,
+    rating && `rated ${rating}`,
+    STATE_WORDS[open],
+    reason && 'might fit',
+  );
+  return (
+    <ShopPin
+      id={id}
+      label={label}
+      name={named && name}
+      open={open}
+      rating={rating}
+      doubtful={Boolean(reason)}
+      onPress={onShop}
+    />
+  );
+}
+
+/** The markers of a MapCanvas. `onShop` gets a shop's id, and `onCluster` the shops of a group. */
+export function useShopMarkers({ shops, position, camera, size, now, onShop, onCluster }) {
+  // Half steps keep the pins from regrouping all through a pinch.
+  const zoom = camera && Math.floor(camera.zoom * 2) / 2;
+  const groups = useMemo(() => (zoom ? groupShops(shops, zoom, now) : []), [shops, zoom, now]);
+  const handlers = useMemo(
+    () => ({
+      onShop,
+      onCluster: onCluster && ((id) => onCluster(groups.find((group) => group.id === id).shops)),
+    }),
+    [groups, onShop, onCluster],
+  );
+
+  return useMemo(() => {
+    if (!camera) return [];
+    const you = position ? [{ key: 'you', ...position, element: <YouAreHere /> }] : [];
+    const pins = groupsInView(groups, camera, size, you).map((group) => ({
+      key: group.id,
+      lat: group.lat,
+      lng: group.lng,
+      element: pinFor(group, now, handlers),
+    }));
+    return [...you, ...pins];
+  }, [groups, position, camera, size, now, handlers]);
+}
