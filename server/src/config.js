@@ -38,7 +38,13 @@ const proxyAddress = z
     ),
   );
 
-const oidcProvider = z.looseObject({ id: z.string(), name: z.string(), issuer: webUrl });
+const oidcProvider = z.object({
+  id: z.string().regex(/^[\w-]+$/, 'must be letters and digits'),
+  name: z.string(),
+  issuer: webUrl,
+  clientId: z.string(),
+  clientSecret: z.string().optional(),
+});
 
 const settings = z.object({
   NODE_ENV: z.string().optional(),

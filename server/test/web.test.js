@@ -56,16 +56,12 @@ test('the content policy opens to a hosted service only once it is configured', 
     MAPBOX_TOKEN: 'pk.test',
     SENTRY_DSN: 'https://key@sentry.example/7',
     PUBLIC_URL: 'https://coffee.example/',
-    OIDC_PROVIDERS: JSON.stringify([
-      { id: 'x', name: 'X', issuer: 'https://id.example/realm', clientId: 'c' },
-    ]),
   };
   const { headers, body } = await (await startServer({ t, env })).anonymous.get('/auth/options');
   const sources = /connect-src ([^;]*)/.exec(headers['content-security-policy'])[1].split(' ');
   for (const origin of [
     'https://api.mapbox.com',
     'https://sentry.example',
-    'https://id.example',
     'wss://coffee.example',
   ]) {
     assert.ok(sources.includes(origin), origin);

@@ -6,11 +6,10 @@ const MAPBOX = ['https://api.mapbox.com', 'https://*.tiles.mapbox.com'];
 
 const originOf = (url) => new URL(url).origin;
 
-function contentPolicy({ mapboxToken, sentryDsn, oidcProviders, publicUrl }) {
+function contentPolicy({ mapboxToken, sentryDsn, publicUrl }) {
   const services = [
     ...(mapboxToken ? MAPBOX : []),
     ...(sentryDsn ? [originOf(sentryDsn)] : []),
-    ...oidcProviders.map(({ issuer }) => originOf(issuer)),
     // Older Safari does not count a WebSocket to the same host as 'self'.
     ...(publicUrl ? [originOf(publicUrl).replace(/^http/, 'ws')] : []),
   ];
