@@ -40,3 +40,9 @@ export function readDuration(text) {
   const [hours, minutes, seconds] = parts.slice(1).map((part) => readNumber(part ?? '0').value);
   return { value: roundTo(hours * 3600 + minutes * 60 + seconds) };
 }
+
+export const durationEntry = (exact) => ({ text: exact == null ? '' : durationText(exact), exact });
+
+/** Untouched text keeps the seconds that "12 h 2 min" leaves out. */
+export const readDurationEntry = ({ text, exact }) =>
+  text === durationEntry(exact).text ? { value: exact } : readDuration(text);

@@ -1,6 +1,6 @@
 import { methodOf } from './methods.js';
 import { roundTo } from './numbers.js';
-import { scaleSteps, steepSecondsOf, withSteep } from './steps.js';
+import { scaleSteps, steepSecondsOf, totalSeconds, withSteep } from './steps.js';
 
 // A plan is everything needed to make one cup: a method, the values to use and the steps.
 // It is a copy, so editing a recipe changes neither a running timer nor a past brew.
@@ -94,3 +94,14 @@ export function preparationFor(plan, units) {
     line.replace(/\{(\w+)\}/g, (_, name) => numbers[name]),
   );
 }
+
+/** Espresso is judged by its shot, so its time starts at the pour and leaves out the puck. */
+export const firstTimedStep = ({ methodId, steps }) =>
+  methodOf(methodId).timesShotOnly
+    ? Math.max(
+        0,
+        steps.findIndex((step) => step.waterToG),
+      )
+    : 0;
+
+export const expectedSeconds = (plan) => totalSeconds(plan.steps.slice(firstTimedStep(plan)));

@@ -32,6 +32,7 @@ export const TASTES = ['sour', 'bitter', 'weak', 'strong', 'drying', 'right'];
 
 export const STEP_KINDS = ['prepare', 'pour', 'stir', 'wait', 'steep', 'finish'];
 export const MAX_STEPS = 30;
+export const MAX_RECIPE_NAME = 80;
 export const MAX_BREW_SECONDS = 604_800;
 
 export const RANGES = {
@@ -87,7 +88,7 @@ export const brewMethod = z.object({
 
 export const recipeInput = z.object({
   methodId,
-  name: requiredText(80, 'Name'),
+  name: requiredText(MAX_RECIPE_NAME, 'Name'),
   doseG,
   waterG,
   tempC: orNull(tempC),

@@ -1,6 +1,5 @@
 import * as z from 'zod';
-import { methodOf } from './methods.js';
-import { brewFromPlan } from './plan.js';
+import { brewFromPlan, firstTimedStep } from './plan.js';
 import { MAX_BREW_SECONDS, recipeInput, stepInput } from './schema.js';
 import { stepName } from './steps.js';
 
@@ -83,7 +82,7 @@ export const pause = (session, now) => ({
 export const resume = (session, now) =>
   session.runningSince != null
     ? session
-    : { ...session, finishedAt: null, runningSince: now + (session.bankedMs ? 0 : LEAD_IN_MS) };
+    : { ...session, runningSince: now + (session.bankedMs ? 0 : LEAD_IN_MS) };
 
 /** Starts the next step now. The total stays the time that has really passed. */
 export function skip(session, now) {
@@ -102,11 +101,9 @@ export function stepBack(session, now) {
 
 export const finish = (session, now) => ({ ...pause(session, now), finishedAt: now });
 
-/** Espresso is judged by its shot, so the time spent on the puck is left out. */
 function loggedSeconds(session) {
-  const { methodId, steps } = session.plan;
-  const shot = methodOf(methodId).timesShotOnly ? steps.findIndex((step) => step.waterToG) : -1;
-  const from = shot < 0 ? 0 : stepStartsBy(session, session.bankedMs)[shot];
+  const first = firstTimedStep(session.plan);
+  const from = first === 0 ? 0 : stepStartsBy(session, session.bankedMs)[first];
   if (from == null) return null;
   return Math.min(MAX_BREW_SECONDS, Math.max(0, Math.floor((session.bankedMs - from) / 1000)));
 }
@@ -130,7 +127,6 @@ export function remindersFor(session, now) {
     .filter(({ index }) => index >= session.stepStarts.length - 1)
     .filter(({ index, at }) => at > now && steps[index].seconds >= LONG_STEP_SECONDS)
     .map(({ index, at }) => ({
-      id: `${session.id}:${index}`,
       sessionId: session.id,
       at,
       title: `${name}: time is up`,

@@ -1,0 +1,101 @@
+import { bestBrew } from '@coffee-guide/domain/brewing/history';
+import { countOf } from '@coffee-guide/domain/common/text';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useCollection } from '../../hooks/useCollection';
+import { useRow } from '../../hooks/useRow';
+import { Button } from '../Button';
+import { Row } from '../Row';
+import { Section } from '../Section';
+import { Text } from '../Text';
+import { BrewAgainButton } from './BrewAgainButton';
+import { BrewRow } from './BrewRow';
+import { CoachCard } from './CoachCard';
+import { RatingChart } from './RatingChart';
+import { RecipeSheet } from './RecipeSheet';
+import { useAdvice } from './useAdvice';
+import { useDialInLog } from './useDialInLog';
+
+const SHOWN = 6;
+
+function BrewThisBag({ bagId, kind }) {
+  const navigation = useNavigation();
+  const recipes = useCollection('recipes');
+  const [choosing, setChoosing] = useState(false);
+  const linkedFirst = [...recipes].sort(
+    (one, other) => (other.bagId === bagId) - (one.bagId === bagId),
+  );
+  const setUp = ({ recipeId, methodId }) =>
+    navigation.navigate('BrewSetup', recipeId ? { recipeId, bagId } : { methodId, bagId });
+  return (
+    <>
+      <Button kind={kind} icon="play-arrow" onPress={() => setChoosing(true)}>
+        Brew this coffee
+      </Button>
+      <Button kind="text" onPress={() => navigation.navigate('BrewEditor', { bagId })}>
+        Log a brew without the timer
+      </Button>
+      {choosing && (
+        <RecipeSheet
+          title="Brew it how?"
+          recipes={linkedFirst}
+          onPick={setUp}
+          onClose={() => setChoosing(false)}
+        />
+      )}
+    </>
+  );
+}
+
+/** Sections for a bag's page: what to try next, its ratings, its best brew and its latest brews in order. */
+export function BagBrewHistory({ bagId }) {
+  const navigation = useNavigation();
+  const active = useRow('bags', bagId)?.status === 'active';
+  const log = useDialInLog(bagId);
+  const brews = log.map((entry) => entry.brew);
+  const advice = useAdvice(active ? brews.at(-1) : null);
+  const best = brews.length > 1 && bestBrew(brews);
+
+  return (
+    <>
+      {active && (
+        <Section>
+          {advice && (
+            <CoachCard advice={advice}>
+              <BrewAgainButton brew={brews.at(-1)} advice={advice} />
+            </CoachCard>
+          )}
+          <BrewThisBag bagId={bagId} kind={advice ? 'tonal' : 'primary'} />
+        </Section>
+      )}
+      {best && (
+        <>
+          <Section title="Rating over time">
+            <RatingChart brews={brews} />
+          </Section>
+          <Section title="Best brew" flush>
+            <BrewRow brew={best} number={brews.indexOf(best) + 1} tinted />
+          </Section>
+        </>
+      )}
+      <Section title="Brews" flush={log.length > 0}>
+        {log.length === 0 && (
+          <Text variant="small" tone="muted">
+            None yet. Brew it and say how it tasted, and the coach suggests what to change.
+          </Text>
+        )}
+        {log.length > SHOWN && (
+          <Row
+            icon="history"
+            title={countOf(log.length - SHOWN, 'earlier brew')}
+            chevron
+            onPress={() => navigation.push('BrewHistory', { bagId })}
+          />
+        )}
+        {log.slice(-SHOWN).map((entry) => (
+          <BrewRow key={entry.brew.id} {...entry} />
+        ))}
+      </Section>
+    </>
+  );
+}

@@ -1,0 +1,214 @@
+import { durationText } from '@coffee-guide/domain/brewing/duration';
+import { methodOf } from '@coffee-guide/domain/brewing/methods';
+import { finish } from '@coffee-guide/domain/brewing/session';
+import { scheduleOf, stepName } from '@coffee-guide/domain/brewing/steps';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import * as z from 'zod';
+import { ActionBar } from '../../components/ActionBar';
+import { useSessions } from '../../components/brewing/useSessions';
+import { useUnits } from '../../components/brewing/useUnits';
+import { Button } from '../../components/Button';
+import { IconButton } from '../../components/IconButton';
+import { confirm, toastError } from '../../components/Overlays';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { KeepAwake } from '../../device/keepAwake';
+import { useLocal } from '../../hooks/useLocal';
+import { useRow } from '../../hooks/useRow';
+import { colors, radius, space } from '../../theme';
+import { Missing } from './parts/Missing';
+import { Controls } from './session/Controls';
+import { Dial } from './session/Dial';
+import { useCues } from './session/useCues';
+import { useSessionState } from './session/useSessionState';
+
+// Nobody watches a step this long: the screen may sleep, and it says when to come back.
+const UNATTENDED_SECONDS = 20 * 60;
+const SHORT_WINDOW = 700;
+const MUTED = z.boolean();
+
+const timeOfDayIn = (seconds) =>
+  new Date(Date.now() + seconds * 1000).toLocaleTimeString([], {
+    hour: 'numeric',
+    minute: '2-digit',
+  });
+
+function Progress({ count, index }) {
+  return (
+    <View aria-hidden style={styles.progress}>
+      {Array.from({ length: count }, (_, place) => (
+        <View
+          key={place}
+          style={[
+            styles.segment,
+            place <= index && { backgroundColor: place < index ? colors.accent : colors.primary },
+          ]}
+        />
+      ))}
+    </View>
+  );
+}
+
+function RunningSession({ session, navigation }) {
+  const { change, remove } = useSessions();
+  const [muted, setMuted] = useLocal('brew-muted', MUTED, false);
+  const { weight } = useUnits();
+  const { width, height } = useWindowDimensions();
+  const focused = useIsFocused();
+  const bag = useRow('bags', session.plan.bagId);
+  const state = useSessionState(session, 100);
+  useCues(state, muted);
+
+  const { index, leftSec } = state;
+  const schedule = scheduleOf(session.plan.steps);
+  const [step, next] = schedule.slice(index);
+  const pourText = ({ scaleG }) =>
+    `${methodOf(session.plan.methodId).pourVerb} ${weight.label(scaleG)}`;
+  const unattended = leftSec > UNATTENDED_SECONDS;
+  const short = height < SHORT_WINDOW;
+  const move = (how) => change(session.id, how).catch(toastError);
+
+  let rest = step.scaleG ? `${weight.label(step.scaleG)} so far` : 'No water yet';
+  if (unattended && state.phase === 'running') rest = `Until ${timeOfDayIn(leftSec)}`;
+
+  async function finishEarly() {
+    if (
+      await confirm({
+        title: 'Finish now?',
+        message: 'The timer stops, and you can log the cup.',
+        confirmLabel: 'Finish',
+      })
+    )
+      move(finish);
+  }
+
+  async function discard() {
+    if (
+      !(await confirm({
+        title: 'Discard this brew?',
+        message: 'The timer stops and nothing is logged.',
+        confirmLabel: 'Discard',
+      }))
+    )
+      return;
+    navigation.goBack();
+    remove(session.id).catch(toastError);
+  }
+
+  const actions = (
+    <>
+      <IconButton
+        icon={muted ? 'volume-off' : 'volume-up'}
+        label={muted ? 'Unmute' : 'Mute'}
+        onPress={() => setMuted(!muted).catch(toastError)}
+      />
+      <IconButton icon="delete-outline" label="Discard this brew" onPress={discard} />
+    </>
+  );
+
+  return (
+    <Screen title={session.plan.name} actions={actions}>
+      {focused && !unattended && <KeepAwake />}
+      <Progress count={schedule.length} index={index} />
+      <ScrollView tabIndex={0} contentContainerStyle={styles.page}>
+        <View aria-live="polite" style={styles.words}>
+          <Text variant="small" tone="muted" center numberOfLines={1}>
+            {[`Step ${index + 1} of ${schedule.length}`, bag?.name].filter(Boolean).join(' · ')}
+          </Text>
+          <Text
+            role="heading"
+            aria-level={2}
+            weight="medium"
+            center
+            maxFontSizeMultiplier={1.3}
+            style={short ? styles.smallStep : styles.step}
+          >
+            {stepName(step, index)}
+          </Text>
+          <Text
+            weight={step.addsG ? 'bold' : 'regular'}
+            tone={step.addsG ? 'primary' : 'muted'}
+            center
+            maxFontSizeMultiplier={1.1}
+            style={[short ? styles.smallTarget : styles.target, !step.addsG && styles.resting]}
+          >
+            {step.addsG ? pourText(step) : rest}
+          </Text>
+        </View>
+        <Dial
+          state={state}
+          size={Math.min(width - 96, height * (short ? 0.3 : 0.33), 320)}
+          pouring={step.addsG > 0}
+        />
+        <Text variant={short ? 'small' : 'body'} center style={[styles.words, styles.instruction]}>
+          {step.text}
+        </Text>
+        {!state.isLast && (
+          <Button kind="text" onPress={finishEarly}>
+            Finish early
+          </Button>
+        )}
+      </ScrollView>
+      <ActionBar>
+        <View accessible style={styles.next}>
+          <Text variant="small" tone="muted">
+            Next
+          </Text>
+          <Text variant={short ? 'label' : 'heading'} numberOfLines={1} style={styles.nextName}>
+            {next ? stepName(next, index + 1) : 'Taste and log'}
+          </Text>
+          {next && (
+            <Text variant={short ? 'label' : 'heading'} tone={next.addsG ? 'primary' : 'muted'}>
+              {next.addsG ? weight.label(next.scaleG) : durationText(next.seconds)}
+            </Text>
+          )}
+        </View>
+        <Controls
+          state={state}
+          waitsForTap={step.untilTap && state.phase !== 'leadIn'}
+          onMove={move}
+          onDone={() => move(finish)}
+        />
+      </ActionBar>
+    </Screen>
+  );
+}
+
+export function BrewSession({ route, navigation }) {
+  const sessionId = route.params?.sessionId;
+  const session = useSessions().sessions.find(({ id }) => id === sessionId);
+  const finished = session?.finishedAt != null;
+  useEffect(() => {
+    if (finished) navigation.replace('BrewEditor', { sessionId });
+  }, [finished, navigation, sessionId]);
+  return session ? (
+    <RunningSession key={sessionId} session={session} navigation={navigation} />
+  ) : (
+    <Missing what="timer" />
+  );
+}
+
+const styles = StyleSheet.create({
+  progress: { flexDirection: 'row', gap: 3, paddingHorizontal: space.xl },
+  segment: { flex: 1, height: 5, borderRadius: radius.round, backgroundColor: colors.line },
+  page: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: space.sm,
+    paddingHorizontal: space.xl,
+    paddingTop: space.md,
+  },
+  words: { alignSelf: 'stretch' },
+  step: { fontSize: 32, lineHeight: 42 },
+  smallStep: { fontSize: 24, lineHeight: 30 },
+  target: { fontSize: 44, lineHeight: 54 },
+  smallTarget: { fontSize: 34, lineHeight: 42 },
+  resting: { fontSize: 26 },
+  // Three lines are kept for it, so that the dial stays still from step to step.
+  instruction: { minHeight: 66 },
+  next: { flexDirection: 'row', alignItems: 'baseline', gap: space.sm, paddingBottom: space.xs },
+  nextName: { flex: 1 },
+});

@@ -1,0 +1,131 @@
+import { TASTE_WORDS } from '@coffee-guide/domain/brewing/coach/advice';
+import { readValues, valuesDraft } from '@coffee-guide/domain/brewing/drafts/values';
+import { lastBrewLike } from '@coffee-guide/domain/brewing/history';
+import { methodOf } from '@coffee-guide/domain/brewing/methods';
+import {
+  adjustPlan,
+  expectedSeconds,
+  planFromBrew,
+  VALUE_FIELDS,
+} from '@coffee-guide/domain/brewing/plan';
+import { remindersFor, startSession } from '@coffee-guide/domain/brewing/session';
+import { steepSecondsOf } from '@coffee-guide/domain/brewing/steps';
+import { useState } from 'react';
+import { useAdvice } from '../../components/brewing/useAdvice';
+import { useSessions } from '../../components/brewing/useSessions';
+import { useFormUnits } from '../../components/brewing/useUnits';
+import { Button } from '../../components/Button';
+import { DetailScreen } from '../../components/DetailScreen';
+import { Notice } from '../../components/Notice';
+import { toastError } from '../../components/Overlays';
+import { Section } from '../../components/Section';
+import { newId } from '../../device/ids';
+import { askToRemind } from '../../device/notifications';
+import { useAction } from '../../hooks/useAction';
+import { useCollection } from '../../hooks/useCollection';
+import { BagField } from './parts/BagField';
+import { CapacityNotice } from './parts/CapacityNotice';
+import { Hero } from './parts/Hero';
+import { Missing } from './parts/Missing';
+import { Preparation } from './parts/Preparation';
+import { useDraft, useFirstFound } from './parts/useDraft';
+import { useSourcePlan } from './parts/useSourcePlan';
+import { ValueFacts } from './parts/ValueFacts';
+import { ValueFields } from './parts/ValueFields';
+
+/** Recalls the last cup of this coffee, and offers the values that the coach would use now. */
+function LastTime({ plan, onApply }) {
+  const last = lastBrewLike(plan, useCollection('brews'));
+  const advice = useAdvice(last);
+  if (!advice) return null;
+  const advised = adjustPlan(planFromBrew(last), advice.changes ?? {});
+  const applied =
+    VALUE_FIELDS.every((field) => plan[field] === advised[field]) &&
+    (last.steepSec == null || steepSecondsOf(plan.steps) === steepSecondsOf(advised.steps));
+  const move = advice.move ? `: ${advice.move.from} → ${advice.move.to}` : '';
+  return (
+    <Notice
+      kind={applied ? 'success' : 'info'}
+      icon="tips-and-updates"
+      actions={applied ? [] : [{ label: 'Use it', onPress: () => onApply(advised) }]}
+    >
+      Last time it was {TASTE_WORDS[last.taste].label.toLowerCase()}.
+      {advice.kind === 'keep' ? '' : ` ${advice.headline}${move}.`}
+    </Notice>
+  );
+}
+
+function Setup({ source, navigation }) {
+  const units = useFormUnits();
+  const { add } = useSessions();
+  const { draft, setDraft, patch } = useDraft(() => ({
+    ...valuesDraft(source, units),
+    bagId: source.bagId,
+    steepSec: null,
+  }));
+  const [adjusting, setAdjusting] = useState(false);
+  const { values, errors } = readValues(draft, units);
+  const valid = Object.keys(errors).length === 0;
+  const plan = adjustPlan(source, {
+    ...(valid && values),
+    bagId: draft.bagId,
+    steepSec: draft.steepSec,
+  });
+  const method = methodOf(plan.methodId);
+
+  const start = useAction(async () => {
+    const id = newId();
+    if (remindersFor(startSession(id, plan, 0), 0).length > 0)
+      await askToRemind().catch(toastError);
+    // If storage is full the timer still runs; it only cannot outlive the app.
+    add(startSession(id, plan, Date.now())).catch(toastError);
+    navigation.replace('BrewSession', { sessionId: id });
+  });
+
+  const apply = (advised) =>
+    patch({ ...valuesDraft(advised, units), steepSec: steepSecondsOf(advised.steps) });
+
+  const footer = (
+    <Button icon="play-arrow" disabled={!valid} busy={start.busy} onPress={() => start.run()}>
+      Start timer
+    </Button>
+  );
+  const adjust = !adjusting && (
+    <Button kind="text" icon="tune" onPress={() => setAdjusting(true)}>
+      Adjust
+    </Button>
+  );
+
+  return (
+    <DetailScreen title="Get ready" footer={footer}>
+      <Hero
+        size={88}
+        methodId={plan.methodId}
+        title={plan.name}
+        subtitle={plan.name === method.name ? method.tagline : method.name}
+      />
+      <Section>
+        <BagField
+          value={draft.bagId}
+          onChange={(bagId) => patch({ bagId })}
+          hint={draft.bagId ? null : 'Choose one, and the coach learns from each cup of it'}
+        />
+        <LastTime plan={plan} onApply={apply} />
+      </Section>
+      <Section title="This cup" action={adjust}>
+        {adjusting ? (
+          <ValueFields draft={draft} errors={errors} units={units} onChange={setDraft} />
+        ) : (
+          <ValueFacts row={plan} timeSec={expectedSeconds(plan)} />
+        )}
+        <CapacityNotice plan={plan} />
+      </Section>
+      <Preparation plan={plan} />
+    </DetailScreen>
+  );
+}
+
+export function BrewSetup({ route, navigation }) {
+  const source = useFirstFound(useSourcePlan(route.params ?? {}));
+  return source ? <Setup source={source} navigation={navigation} /> : <Missing what="recipe" />;
+}

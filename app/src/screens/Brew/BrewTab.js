@@ -1,0 +1,151 @@
+import { valuesLine } from '@coffee-guide/domain/brewing/describe';
+import { methodOf } from '@coffee-guide/domain/brewing/methods';
+import { countOf } from '@coffee-guide/domain/common/text';
+import { StyleSheet, View } from 'react-native';
+import { BrewRow } from '../../components/brewing/BrewRow';
+import { MethodThumb } from '../../components/brewing/MethodIcon';
+import { useSessions } from '../../components/brewing/useSessions';
+import { useUnits } from '../../components/brewing/useUnits';
+import { Button } from '../../components/Button';
+import { IconButton } from '../../components/IconButton';
+import { List } from '../../components/List';
+import { Row } from '../../components/Row';
+import { Screen } from '../../components/Screen';
+import { syncLabel } from '../../components/SyncNotice';
+import { Text } from '../../components/Text';
+import { useCollection, useFirstLoad } from '../../hooks/useCollection';
+import { useRow } from '../../hooks/useRow';
+import { space } from '../../theme';
+import { LastBrewCard } from './parts/LastBrewCard';
+import { MethodGrid } from './parts/MethodGrid';
+import { TimerRow } from './session/TimerRow';
+
+const RECENT = 3;
+
+function Heading({ title, action, onPress }) {
+  return (
+    <View style={styles.heading}>
+      <Text role="heading" aria-level={2} variant="label" style={styles.title}>
+        {title}
+      </Text>
+      {action && (
+        <Button kind="text" icon="add" onPress={onPress}>
+          {action}
+        </Button>
+      )}
+    </View>
+  );
+}
+
+const Hint = ({ children }) => (
+  <Text variant="small" tone="muted" style={styles.hint}>
+    {children}
+  </Text>
+);
+
+function RecipeRow({ recipe, navigation }) {
+  const units = useUnits();
+  const bag = useRow('bags', recipe.bagId);
+  const params = { recipeId: recipe.id };
+  const about = [methodOf(recipe.methodId).shortName, bag?.name, syncLabel(recipe.sync)];
+  return (
+    <Row
+      leading={<MethodThumb methodId={recipe.methodId} />}
+      title={recipe.name}
+      subtitle={about.filter(Boolean).join(' · ')}
+      onPress={() => navigation.navigate('RecipeDetail', params)}
+      action={
+        <IconButton
+          filled
+          icon="play-arrow"
+          label={`Brew ${recipe.name}`}
+          onPress={() => navigation.navigate('BrewSetup', params)}
+        />
+      }
+    >
+      <Text variant="caption" tone="muted">
+        {valuesLine(recipe, units)}
+      </Text>
+    </Row>
+  );
+}
+
+export function BrewTab({ navigation }) {
+  const recipes = useCollection('recipes');
+  const brews = useCollection('brews');
+  const loading = useFirstLoad('recipes');
+  const { sessions } = useSessions();
+  const last = brews.find((brew) => brew.methodId);
+  const openHistory = () => navigation.navigate('BrewHistory');
+
+  const header = (
+    <>
+      {sessions.map((session) => (
+        <TimerRow key={session.id} session={session} />
+      ))}
+      {last && <LastBrewCard brew={last} />}
+      <Heading title="Guides" />
+      <MethodGrid />
+      <Heading
+        title="My recipes"
+        action="New recipe"
+        onPress={() => navigation.navigate('RecipeEditor')}
+      />
+    </>
+  );
+
+  const footer = (
+    <>
+      <Heading
+        title="Recent brews"
+        action="Log a brew"
+        onPress={() => navigation.navigate('BrewEditor')}
+      />
+      {brews.length === 0 && (
+        <Hint>
+          Time a cup from any guide, say how it tasted, and the coach suggests what to change.
+        </Hint>
+      )}
+      {brews.slice(0, RECENT).map((brew) => (
+        <BrewRow key={brew.id} brew={brew} />
+      ))}
+      {brews.length > RECENT && (
+        <Row
+          icon="history"
+          title={`All ${countOf(brews.length, 'brew')}`}
+          chevron
+          onPress={openHistory}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <Screen
+      title="Brew"
+      actions={<IconButton icon="history" label="Brew history" onPress={openHistory} />}
+    >
+      <List
+        items={recipes}
+        loading={loading}
+        header={header}
+        footer={footer}
+        empty={<Hint>Open a guide and tap Save as recipe, then make it your own.</Hint>}
+        renderRow={(recipe) => <RecipeRow recipe={recipe} navigation={navigation} />}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: {
+    minHeight: 40,
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginTop: space.sm,
+    paddingLeft: space.lg,
+    paddingRight: space.xs,
+  },
+  title: { flex: 1 },
+  hint: { paddingHorizontal: space.lg, paddingBottom: space.sm },
+});

@@ -1,0 +1,81 @@
+import { localDay } from '@coffee-guide/domain/common/days';
+import { arrangeShelf, roastAgeLabel } from '@coffee-guide/domain/shelf/rules';
+import { useState } from 'react';
+import { EmptyState } from '../../../components/EmptyState';
+import { List } from '../../../components/List';
+import { PickerField } from '../../../components/PickerField';
+import { Row } from '../../../components/Row';
+import { Sheet } from '../../../components/Sheet';
+import { useCollection } from '../../../hooks/useCollection';
+import { useRow } from '../../../hooks/useRow';
+import { BagThumb } from './BagLink';
+
+function BagSheet({ chosenId, onPick, onClose }) {
+  const bags = useCollection('bags');
+  const [query, setQuery] = useState('');
+  const today = localDay(new Date());
+  const items = ['active', 'finished'].flatMap((status) =>
+    arrangeShelf(bags, { status, query, order: 'freshest' }),
+  );
+  const empty = query ? (
+    <EmptyState icon="search-off" title="No bag matches" message="Try its roaster or origin." />
+  ) : (
+    <EmptyState
+      icon="shelves"
+      title="Your shelf is empty"
+      message="Add a bag on the Shelf tab, and the coach can learn from each cup of it."
+    />
+  );
+  return (
+    <Sheet
+      title="Choose a bag"
+      search={{ label: 'Search bags', value: query, onChange: setQuery }}
+      onClose={onClose}
+    >
+      <List
+        items={items}
+        empty={empty}
+        header={
+          chosenId ? <Row icon="link-off" title="No bag" onPress={() => onPick(null)} /> : null
+        }
+        renderRow={(bag) => (
+          <Row
+            leading={<BagThumb bag={bag} />}
+            title={bag.name}
+            subtitle={[
+              bag.roaster,
+              bag.status === 'active' ? roastAgeLabel(bag, today) : 'Finished',
+            ]
+              .filter(Boolean)
+              .join(' · ')}
+            tinted={bag.status === 'active'}
+            onPress={() => onPick(bag.id)}
+          />
+        )}
+      />
+    </Sheet>
+  );
+}
+
+export function BagField({ value, onChange, hint }) {
+  const bag = useRow('bags', value);
+  const [open, setOpen] = useState(false);
+
+  function pick(bagId) {
+    onChange(bagId);
+    setOpen(false);
+  }
+
+  return (
+    <>
+      <PickerField
+        label="Bag"
+        value={bag?.name}
+        placeholder="No bag"
+        hint={hint}
+        onPress={() => setOpen(true)}
+      />
+      {open && <BagSheet chosenId={bag?.id} onPick={pick} onClose={() => setOpen(false)} />}
+    </>
+  );
+}

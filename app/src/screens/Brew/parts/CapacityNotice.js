@@ -1,0 +1,14 @@
+import { methodOf } from '@coffee-guide/domain/brewing/methods';
+import { useUnits } from '../../../components/brewing/useUnits';
+import { Notice } from '../../../components/Notice';
+
+export function CapacityNotice({ plan }) {
+  const { weight } = useUnits();
+  const { holdsG } = methodOf(plan.methodId);
+  if (plan.waterG <= holdsG) return null;
+  return (
+    <Notice kind="warning">
+      The usual size of this brewer makes up to {weight.label(holdsG)}. Check that yours takes more.
+    </Notice>
+  );
+}

@@ -1,0 +1,65 @@
+import { TASTE_WORDS } from '@coffee-guide/domain/brewing/coach/advice';
+import { brewName, valuesLine } from '@coffee-guide/domain/brewing/describe';
+import { whenLabel } from '@coffee-guide/domain/common/days';
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { BrewAgainButton } from '../../../components/brewing/BrewAgainButton';
+import { MethodThumb } from '../../../components/brewing/MethodIcon';
+import { useAdvice } from '../../../components/brewing/useAdvice';
+import { useUnits } from '../../../components/brewing/useUnits';
+import { Icon } from '../../../components/Icon';
+import { Row } from '../../../components/Row';
+import { Text } from '../../../components/Text';
+import { useRow } from '../../../hooks/useRow';
+import { colors, radius, space } from '../../../theme';
+
+export function LastBrewCard({ brew }) {
+  const navigation = useNavigation();
+  const units = useUnits();
+  const bag = useRow('bags', brew.bagId);
+  const advice = useAdvice(brew);
+  return (
+    <View style={styles.card}>
+      <Row
+        leading={<MethodThumb methodId={brew.methodId} />}
+        title={[brewName(brew), bag?.name].filter(Boolean).join(' · ')}
+        subtitle={`Last brew · ${whenLabel(brew.brewedAt, new Date())}\n${valuesLine(brew, units)}`}
+        rating={brew.rating}
+        onPress={() => navigation.navigate('BrewDetail', { brewId: brew.id })}
+      />
+      <View style={styles.next}>
+        {advice && advice.kind !== 'keep' && (
+          <View style={styles.tip}>
+            <Icon name="tips-and-updates" size={20} tone="primary" />
+            <Text variant="small" style={styles.words}>
+              It was {TASTE_WORDS[brew.taste].label.toLowerCase()}.{' '}
+              <Text variant="small" weight="bold">
+                {advice.headline}
+                {advice.move && `: ${advice.move.from} → ${advice.move.to}`}
+              </Text>
+            </Text>
+          </View>
+        )}
+        <BrewAgainButton brew={brew} advice={advice} />
+        {advice?.changes && (
+          <BrewAgainButton kind="text" brew={brew} label="Brew again unchanged" />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    overflow: 'hidden',
+    marginHorizontal: space.lg,
+    marginVertical: space.sm,
+    paddingTop: space.xs,
+    borderWidth: 1,
+    borderColor: colors.line,
+    borderRadius: radius.md,
+  },
+  next: { gap: space.sm, padding: space.lg, paddingTop: space.xs, paddingBottom: space.md },
+  tip: { flexDirection: 'row', gap: space.sm },
+  words: { flex: 1 },
+});

@@ -1,0 +1,27 @@
+import { EmptyState } from '../../../components/EmptyState';
+import { Screen } from '../../../components/Screen';
+import { Skeleton } from '../../../components/Skeleton';
+import { useFirstLoad } from '../../../hooks/useCollection';
+import { openTab } from '../../../navigation/openTab';
+import { useNavigation } from '@react-navigation/native';
+
+/** Stands in for a page whose subject was deleted, or has not reached this device yet. */
+export function Missing({ what }) {
+  const navigation = useNavigation();
+  const loading = [useFirstLoad('recipes'), useFirstLoad('brews')].includes(true);
+  const actions = [{ label: 'Go to Brew', onPress: () => openTab(navigation, 'BrewTab') }];
+  return (
+    <Screen>
+      {loading ? (
+        <Skeleton />
+      ) : (
+        <EmptyState
+          icon="search-off"
+          title={`This ${what} is not here`}
+          message="It may have been deleted."
+          actions={actions}
+        />
+      )}
+    </Screen>
+  );
+}

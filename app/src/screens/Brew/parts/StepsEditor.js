@@ -1,0 +1,185 @@
+import { durationText, readDurationEntry } from '@coffee-guide/domain/brewing/duration';
+import { typeTarget, withNewStep, withOwnSteps } from '@coffee-guide/domain/brewing/drafts/recipe';
+import { MAX_STEPS } from '@coffee-guide/domain/brewing/schema';
+import { stepName } from '@coffee-guide/domain/brewing/steps';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../../components/Button';
+import { FieldPair } from '../../../components/Field';
+import { Icon } from '../../../components/Icon';
+import { IconButton } from '../../../components/IconButton';
+import { confirm } from '../../../components/Overlays';
+import { SwitchRow } from '../../../components/SwitchRow';
+import { Text } from '../../../components/Text';
+import { TextField } from '../../../components/TextField';
+import { Touchable } from '../../../components/Touchable';
+import { colors, radius, space } from '../../../theme';
+import { DurationField } from './DurationField';
+
+function StepFields({ draft, index, errorOf, units, onChange }) {
+  const { steps } = draft;
+  const step = steps[index];
+  const setSteps = (next) => onChange({ ...draft, steps: next });
+  const replace = (next) => setSteps(steps.map((each) => (each === step ? next : each)));
+  const edit = (field) => (value) => replace({ ...step, [field]: value });
+  const others = steps.filter((each) => each !== step);
+  const moveTo = (place) => setSteps([...others.slice(0, place), step, ...others.slice(place)]);
+
+  return (
+    <View style={styles.fields}>
+      <TextField
+        label="Step name"
+        value={step.title}
+        error={errorOf('title')}
+        onChange={edit('title')}
+      />
+      <FieldPair>
+        <DurationField
+          label="Lasts"
+          entry={step.time}
+          error={errorOf('seconds')}
+          onChange={edit('time')}
+        />
+        <TextField
+          label="Pour to"
+          unit={units.weight.unit}
+          inputMode="decimal"
+          value={step.target.text}
+          error={errorOf('waterToG')}
+          hint="Running total, if any"
+          onChange={(text) => replace(typeTarget(draft, step, text, units))}
+        />
+      </FieldPair>
+      <TextField
+        multiline
+        label="What to do"
+        value={step.text}
+        error={errorOf('text')}
+        onChange={edit('text')}
+      />
+      <SwitchRow
+        label="Wait for my tap"
+        hint="The timer stays on this step until you move on"
+        value={step.untilTap}
+        onChange={edit('untilTap')}
+      />
+      <View style={styles.tools}>
+        <IconButton
+          icon="arrow-upward"
+          label="Move step up"
+          disabled={index === 0}
+          onPress={() => moveTo(index - 1)}
+        />
+        <IconButton
+          icon="arrow-downward"
+          label="Move step down"
+          disabled={index === steps.length - 1}
+          onPress={() => moveTo(index + 1)}
+        />
+        <IconButton
+          icon="delete-outline"
+          tone="error"
+          label="Remove step"
+          disabled={steps.length === 1}
+          onPress={() => setSteps(others)}
+        />
+      </View>
+    </View>
+  );
+}
+
+/** A recipe's own steps: a line each, with one of them open for editing. */
+export function StepsEditor({ draft, errors, units, onChange }) {
+  const [openKey, setOpenKey] = useState(null);
+
+  async function switchOwnSteps(on) {
+    if (on) onChange(withOwnSteps(draft, units));
+    else if (
+      await confirm({
+        title: "Go back to the guide's steps?",
+        message: 'Your own steps will be removed.',
+        confirmLabel: 'Remove',
+      })
+    ) {
+      onChange({ ...draft, steps: null });
+    }
+  }
+
+  function add() {
+    const next = withNewStep(draft, units);
+    onChange(next);
+    setOpenKey(next.steps.at(-1).key);
+  }
+
+  return (
+    <View style={styles.editor}>
+      <SwitchRow
+        label="My own steps"
+        hint="Otherwise the timer follows the guide, scaled to your water"
+        value={draft.steps != null}
+        onChange={switchOwnSteps}
+      />
+      {draft.steps?.map((step, index) => {
+        const errorOf = (field) => errors[`steps.${index}.${field}`];
+        const problem = ['title', 'seconds', 'waterToG', 'text'].map(errorOf).find(Boolean);
+        const open = step.key === openKey;
+        const seconds = readDurationEntry(step.time).value;
+        const summary = [
+          seconds > 0 && durationText(seconds),
+          step.target.text && `${step.target.text} ${units.weight.unit}`,
+        ];
+        return (
+          <View key={step.key} style={[styles.step, problem && styles.invalid]}>
+            <Touchable
+              aria-expanded={open}
+              onPress={() => setOpenKey(open ? null : step.key)}
+              style={styles.summary}
+            >
+              <Text weight="medium" numberOfLines={1} style={styles.name}>
+                {index + 1}. {stepName(step, index)}
+              </Text>
+              <Text variant="small" tone="muted">
+                {summary.filter(Boolean).join(' · ')}
+              </Text>
+              <Icon name={open ? 'expand-less' : 'expand-more'} tone="muted" />
+            </Touchable>
+            {open && (
+              <StepFields
+                draft={draft}
+                index={index}
+                errorOf={errorOf}
+                units={units}
+                onChange={onChange}
+              />
+            )}
+            {problem && !open && (
+              <Text role="alert" variant="small" tone="error" style={styles.fields}>
+                {problem}
+              </Text>
+            )}
+          </View>
+        );
+      })}
+      {draft.steps && (
+        <Button kind="tonal" icon="add" disabled={draft.steps.length >= MAX_STEPS} onPress={add}>
+          Add a step
+        </Button>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  editor: { gap: space.sm },
+  step: {
+    paddingHorizontal: space.md,
+    borderWidth: 1,
+    borderColor: colors.line,
+    borderRadius: radius.sm,
+  },
+  invalid: { borderColor: colors.error },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  name: { flex: 1 },
+  fields: { gap: space.md, paddingBottom: space.sm },
+  tools: { flexDirection: 'row', justifyContent: 'flex-end' },
+});

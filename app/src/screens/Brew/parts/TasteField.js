@@ -1,0 +1,64 @@
+import { TASTE_WORDS } from '@coffee-guide/domain/brewing/coach/advice';
+import { StyleSheet, View } from 'react-native';
+import { TASTE_COLORS } from '../../../components/brewing/TastePill';
+import { Field } from '../../../components/Field';
+import { Icon } from '../../../components/Icon';
+import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
+import { colors, radius, space } from '../../../theme';
+
+const LABEL = 'How did it taste?';
+
+/** Sour and bitter are easily confused, so each choice says how it feels. */
+export function TasteField({ value, onChange }) {
+  return (
+    <Field label={LABEL} hint="The coach works from this">
+      <View role="radiogroup" aria-label={LABEL} style={styles.grid}>
+        {Object.entries(TASTE_WORDS).map(([taste, { label, hint }]) => {
+          const chosen = taste === value;
+          return (
+            <Touchable
+              key={taste}
+              role="radio"
+              label={label}
+              accessibilityHint={hint}
+              aria-checked={chosen}
+              onPress={() => onChange(chosen ? null : taste)}
+              style={[styles.tile, chosen && styles.chosen]}
+            >
+              <View style={styles.head}>
+                <View style={[styles.dot, { backgroundColor: TASTE_COLORS[taste] }]} />
+                <Text weight="medium" style={styles.label}>
+                  {label}
+                </Text>
+                {chosen && <Icon name="check" size={18} tone="primary" />}
+              </View>
+              <Text variant="caption" tone="muted">
+                {hint}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  tile: {
+    flexGrow: 1,
+    flexBasis: '45%',
+    justifyContent: 'flex-start',
+    paddingVertical: space.sm,
+    paddingHorizontal: space.sm,
+    borderWidth: 2,
+    borderColor: colors.surface,
+    borderRadius: radius.sm,
+    backgroundColor: colors.surface,
+  },
+  chosen: { borderColor: colors.primary, backgroundColor: colors.tint },
+  head: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  dot: { width: 10, height: 10, borderRadius: radius.round },
+  label: { flex: 1 },
+});

@@ -1,0 +1,43 @@
+import { fieldName, grindWordOf, valueText } from '@coffee-guide/domain/brewing/describe';
+import { methodOf } from '@coffee-guide/domain/brewing/methods';
+import { iceOf } from '@coffee-guide/domain/brewing/plan';
+import { ratioLabel, ratioOf } from '@coffee-guide/domain/brewing/ratio';
+import { isHeated } from '@coffee-guide/domain/brewing/schema';
+import { useUnits } from '../../../components/brewing/useUnits';
+import { Facts } from '../../../components/Facts';
+
+/** The parameters of a plan or a brew as tiles. `omit` names the fields that are shown some other way. */
+export function ValueFacts({ row, timeSec = row.timeSec, omit = [], columns }) {
+  const units = useUnits();
+  const method = methodOf(row.methodId);
+  const iceG = method && row.waterG ? iceOf(row) : 0;
+  const fact = (field, value = row[field]) => ({
+    label: fieldName(field, method),
+    value: value == null || omit.includes(field) ? null : valueText(field, value, units),
+  });
+  const level = row.grindLevel && `${row.grindLevel} of 10`;
+  const grind =
+    row.grinderSetting == null
+      ? { value: level, note: grindWordOf(row.grindLevel) }
+      : { value: `Setting ${row.grinderSetting}`, note: level };
+
+  return (
+    <Facts
+      columns={columns}
+      facts={[
+        fact('doseG'),
+        fact('waterG'),
+        { label: 'Ice', value: iceG ? units.weight.label(iceG) : null },
+        {
+          label: 'Ratio',
+          value: ratioOf(row) && ratioLabel(row),
+          note: iceG ? `${ratioLabel({ ...row, waterG: row.waterG + iceG })} with ice` : null,
+        },
+        isHeated(row.methodId) ? fact('tempC') : {},
+        { label: 'Grind', ...grind },
+        fact('timeSec', timeSec),
+        fact('steepSec'),
+      ]}
+    />
+  );
+}

@@ -1,0 +1,63 @@
+import { clockText } from '@coffee-guide/domain/brewing/duration';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle } from 'react-native-svg';
+import { Text } from '../../../components/Text';
+import { colors } from '../../../theme';
+import { timeLeftText } from './timeLeftText';
+
+const RADIUS = 46.5;
+const AROUND = 2 * Math.PI * RADIUS;
+const RING = { cx: 50, cy: 50, r: RADIUS, strokeWidth: 6 };
+
+function captionOf({ phase, leftSec }) {
+  if (phase === 'leadIn') return 'Get ready';
+  if (phase === 'paused') return 'Paused';
+  return leftSec < 0 ? 'Running over' : 'Left in step';
+}
+
+/** The step's progress ring around its time left. It is sized in points, so it ignores the text size. */
+export function Dial({ state, size, pouring }) {
+  const { phase, leadInSec, leftSec, elapsedSec, progress } = state;
+  const time = phase === 'leadIn' ? String(leadInSec) : timeLeftText(leftSec);
+  const fontSize = size * Math.min(0.31, 1.45 / time.length);
+  let color = pouring ? colors.primary : colors.accent;
+  if (leftSec <= 0) color = colors.success;
+  if (phase === 'paused') color = colors.border;
+
+  return (
+    <View style={[styles.dial, { width: size, height: size }]}>
+      <Svg aria-hidden width={size} height={size} viewBox="0 0 100 100" style={styles.ring}>
+        <Circle {...RING} stroke={colors.line} fill={pouring ? colors.tint : 'none'} />
+        {progress > 0 && (
+          <Circle
+            {...RING}
+            stroke={color}
+            fill="none"
+            strokeLinecap="round"
+            strokeDasharray={[AROUND * progress, AROUND]}
+          />
+        )}
+      </Svg>
+      <Text tone="muted" allowFontScaling={false}>
+        {captionOf(state)}
+      </Text>
+      <Text
+        role="timer"
+        weight="bold"
+        allowFontScaling={false}
+        style={[styles.digits, { fontSize, lineHeight: fontSize * 1.15 }]}
+      >
+        {time}
+      </Text>
+      <Text variant="heading" tone="muted" allowFontScaling={false} style={styles.digits}>
+        Total {clockText(elapsedSec)}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  dial: { alignItems: 'center', justifyContent: 'center' },
+  ring: { position: 'absolute', transform: [{ rotate: '-90deg' }] },
+  digits: { fontVariant: ['tabular-nums'] },
+});

@@ -1,0 +1,34 @@
+import { stepName } from '@coffee-guide/domain/brewing/steps';
+import { useNavigation } from '@react-navigation/native';
+import { MethodThumb } from '../../../components/brewing/MethodIcon';
+import { Row } from '../../../components/Row';
+import { Text } from '../../../components/Text';
+import { timeLeftText } from './timeLeftText';
+import { useSessionState } from './useSessionState';
+
+export function TimerRow({ session }) {
+  const navigation = useNavigation();
+  const { phase, index, leftSec } = useSessionState(session, 500);
+  const { methodId, name, steps } = session.plan;
+  const finished = phase === 'finished';
+  const step = `${phase === 'paused' ? 'Paused' : 'Brewing'} · ${stepName(steps[index], index)}`;
+  return (
+    <Row
+      tinted
+      chevron
+      leading={<MethodThumb methodId={methodId} />}
+      title={name}
+      subtitle={finished ? 'Finished · Log this cup' : step}
+      trailing={
+        !finished && (
+          <Text variant="heading" tone={leftSec > 0 ? 'primary' : 'success'}>
+            {timeLeftText(leftSec)}
+          </Text>
+        )
+      }
+      onPress={() =>
+        navigation.navigate(finished ? 'BrewEditor' : 'BrewSession', { sessionId: session.id })
+      }
+    />
+  );
+}

@@ -1,0 +1,59 @@
+import { VALUE_FIELDS } from './plan.js';
+
+const compareText = (one, other) => (one < other ? -1 : Number(one > other));
+const byTime = (one, other) =>
+  compareText(one.brewedAt, other.brewedAt) || compareText(one.id, other.id);
+
+const oldestFirst = (brews) => [...brews].sort(byTime);
+
+const latestOf = (brews) =>
+  brews.reduce((latest, brew) => (latest && byTime(latest, brew) > 0 ? latest : brew), null);
+
+/** The same coffee by the same method. With no bag named, only a shared recipe says so. */
+const sameCoffee = (one, other) =>
+  one.methodId === other.methodId &&
+  one.bagId === other.bagId &&
+  (one.bagId != null || (one.recipeId != null && one.recipeId === other.recipeId));
+
+/** What the coach may learn from for `brew`, oldest first. */
+export const brewsBefore = (brew, brews) =>
+  oldestFirst(brews.filter((other) => sameCoffee(brew, other) && byTime(other, brew) < 0));
+
+export const lastBrewLike = (plan, brews) =>
+  latestOf(brews.filter((brew) => sameCoffee(plan, brew)));
+
+/** The values that two brews both recorded and that differ, as `{ field, from, to }`. */
+export const changesBetween = (before, after) =>
+  [...VALUE_FIELDS, 'steepSec']
+    .filter(
+      (field) => before[field] != null && after[field] != null && before[field] !== after[field],
+    )
+    .map((field) => ({ field, from: before[field], to: after[field] }));
+
+/** A bag's brews, oldest first, each with its changes since the last by that method (null for the first). */
+export function dialInLog(brewsOfBag) {
+  const lastByMethod = new Map();
+  return oldestFirst(brewsOfBag).map((brew, index) => {
+    const before = lastByMethod.get(brew.methodId);
+    lastByMethod.set(brew.methodId, brew);
+    return { brew, number: index + 1, changes: before ? changesBetween(before, brew) : null };
+  });
+}
+
+/** The highest rated; among equals, one that was just right, and then the latest. */
+export function bestBrew(brews) {
+  const merit = (brew) => brew.rating * 2 + Number(brew.taste === 'right');
+  const top = brews.reduce((most, brew) => Math.max(most, merit(brew)), 0);
+  return latestOf(brews.filter((brew) => merit(brew) === top));
+}
+
+/** At most `limit` points for a chart: neighbouring brews are averaged when there are more. */
+export function ratingTrend(brewsOldestFirst, limit) {
+  const size = Math.ceil(brewsOldestFirst.length / limit);
+  const points = [];
+  for (let start = 0; start < brewsOldestFirst.length; start += size) {
+    const group = brewsOldestFirst.slice(start, start + size);
+    points.push(group.reduce((sum, brew) => sum + brew.rating, 0) / group.length);
+  }
+  return points;
+}

@@ -1,0 +1,158 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import fc from 'fast-check';
+import { brewDraft, readBrewDraft } from '../../src/brewing/drafts/brew.js';
+import {
+  copyOfRecipe,
+  readRecipeDraft,
+  recipeDraft,
+  typeTarget,
+  withMethod,
+  withOwnSteps,
+  withValues,
+} from '../../src/brewing/drafts/recipe.js';
+import { lockRatio, nudged, typeValue } from '../../src/brewing/drafts/values.js';
+import { adjustPlan, planFromGuide } from '../../src/brewing/plan.js';
+import { ratioLabel } from '../../src/brewing/ratio.js';
+import { METHOD_IDS, recipeInput } from '../../src/brewing/schema.js';
+import { UNITS } from '../../src/brewing/units.js';
+import { brewsOf, recipeOf, SEEDED } from './support.js';
+
+const { metric, imperial } = UNITS;
+const draftOf = (methodId, units = metric) => recipeDraft(recipeOf(methodId), units);
+const typed = (field, text, draft = draftOf('v60'), units = metric) =>
+  readRecipeDraft(typeValue(draft, field, text, units), units);
+
+test('15/250 at dose 13 gives 217 g when locked, and 1:19.2 when not', () => {
+  assert.equal(typed('doseG', '13', lockRatio(draftOf('v60'), metric)).recipe.waterG, 217);
+  assert.equal(ratioLabel(typed('doseG', '13').recipe), '1:19.2');
+});
+
+test('a locked ratio does not drift while a number is being typed', () => {
+  let draft = lockRatio(draftOf('v60'), metric);
+  for (const text of ['', '1', '13', '1', '', '3', '30'])
+    draft = typeValue(draft, 'doseG', text, metric);
+  assert.equal(draft.waterG.text, '500');
+  assert.equal(typed('waterG', '300', draft).recipe.doseG, 18);
+});
+
+test('− and + go to round amounts and stop at the limits', () => {
+  const draft = lockRatio(draftOf('cold-brew'), metric);
+  assert.equal(nudged(draft, 'doseG', -1, metric).doseG.text, '37');
+  assert.equal(nudged(draft, 'waterG', 1, metric).waterG.text, '510');
+  assert.equal(nudged(typeValue(draft, 'doseG', '40', metric), 'doseG', 1, metric), null);
+});
+
+test('each bad value has its message', () => {
+  assert.deepEqual(typed('doseG', '0').errors, { doseG: 'Dose 5–40 g' });
+  assert.deepEqual(typed('waterG', '').errors, { waterG: 'Water 20–1000 g' });
+  assert.deepEqual(typed('tempC', '101').errors, { tempC: 'Temperature 70–100 °C' });
+  assert.deepEqual(typed('waterG', '5', draftOf('espresso')).errors, { waterG: 'Yield 20–1000 g' });
+  assert.match(typed('doseG', '1,2,3').errors.doseG, /one decimal mark/);
+  assert.equal(typed('doseG', '18,5').recipe.doseG, 18.5);
+});
+
+test('°F is kept as whole °C, and ranges are given in the units shown', () => {
+  const inImperial = (field, text) => typed(field, text, draftOf('v60', imperial), imperial);
+  assert.equal(inImperial('tempC', '200').recipe.tempC, 93);
+  assert.deepEqual(inImperial('tempC', '93').errors, { tempC: 'Temperature 158–212 °F' });
+  assert.deepEqual(inImperial('doseG', '15').errors, { doseG: 'Dose 0.18–1.41 oz' });
+  const ends = { doseG: ['0.18', '1.41'], waterG: ['0.71', '35.27'], tempC: ['158', '212'] };
+  for (const [field, texts] of Object.entries(ends)) {
+    for (const text of texts) assert.deepEqual(inImperial(field, text).errors, {});
+  }
+});
+
+test('opening and saving a recipe in any units changes nothing', () => {
+  const hundredths = (min, max) =>
+    fc.integer({ min: min * 100, max: max * 100 }).map((value) => value / 100);
+  fc.assert(
+    fc.property(
+      fc.constantFrom(...METHOD_IDS),
+      hundredths(5, 40),
+      hundredths(20, 1000),
+      fc.constantFrom(metric, imperial),
+      (methodId, doseG, waterG, units) => {
+        const { steps } = adjustPlan(planFromGuide(methodId), { waterG, steepSec: 43_217 });
+        const saved = recipeOf(methodId, { doseG, waterG, steps });
+        const { recipe, errors } = readRecipeDraft(recipeDraft(saved, units), units);
+        assert.deepEqual([errors, { ...saved, ...recipe }], [{}, saved]);
+      },
+    ),
+    SEEDED,
+  );
+});
+
+test("a recipe's own pours follow its water, without rounding on the way", () => {
+  let draft = withOwnSteps(draftOf('v60'), metric);
+  draft = { ...draft, steps: draft.steps.with(0, typeTarget(draft, draft.steps[0], '60', metric)) };
+  for (const text of ['3', '30', '300'])
+    draft = withValues(draft, typeValue(draft, 'waterG', text, metric), metric);
+  const targets = readRecipeDraft(draft, metric).recipe.steps.flatMap(
+    (step) => step.waterToG ?? [],
+  );
+  assert.deepEqual(targets, [72, 120, 180, 240, 300]);
+});
+
+test('a pour must be a running total within the water', () => {
+  const draft = withOwnSteps(draftOf('v60'), metric);
+  const errorsWith = (text) =>
+    readRecipeDraft(
+      { ...draft, steps: draft.steps.with(3, typeTarget(draft, draft.steps[3], text, metric)) },
+      metric,
+    ).errors;
+  assert.deepEqual(errorsWith('40'), {
+    'steps.3.waterToG': 'Give the running total: it is already 50 g',
+  });
+  assert.deepEqual(errorsWith('260'), { 'steps.3.waterToG': 'The recipe has only 250 g' });
+});
+
+test("changing the method brings its guide's numbers but keeps what was typed", () => {
+  const edited = { ...typeValue(draftOf('v60'), 'doseG', '20', metric), name: 'Mine' };
+  const cold = withMethod(edited, 'cold-brew', metric);
+  const { recipe, errors } = readRecipeDraft(cold, metric);
+  assert.deepEqual(
+    [recipe.name, recipe.doseG, recipe.waterG, recipe.tempC, errors],
+    ['Mine', 20, 500, null, {}],
+  );
+  assert.equal(withMethod(cold, 'phin', metric).tempC.text, '92');
+});
+
+test('the copy of a recipe with the longest name can still be saved', () => {
+  assert.match(
+    recipeInput.parse(copyOfRecipe(recipeOf('v60', { name: '🫘'.repeat(40) }))).name,
+    / copy$/,
+  );
+});
+
+const now = new Date(2026, 5, 10, 8);
+const logged = (brew, typedIn, units = metric) =>
+  readBrewDraft({ ...brewDraft(brew, units, { now }), ...typedIn }, units, now);
+
+test('a brew needs only a rating, and reopening one changes nothing', () => {
+  assert.deepEqual(logged({}).errors, { rating: 'Rate the cup from 1 to 5' });
+  const [saved] = brewsOf('cold-brew', {
+    timeSec: 43_391,
+    notes: '',
+    flavorNotes: [],
+    cupping: null,
+  });
+  assert.deepEqual({ ...saved, ...logged(saved, {}, imperial).brew }, saved);
+});
+
+test('a cupping is saved only in advanced mode', () => {
+  const { cupping } = logged({}, { advanced: true }).brew;
+  assert.equal(Object.keys(cupping).length, 10);
+  assert.equal(logged({ cupping }, { advanced: false }).brew.cupping, null);
+});
+
+test('a brew can be moved to an earlier day, but not into the future', () => {
+  const evening = { rating: 3, brewedAt: new Date(2026, 5, 1, 20).toISOString() };
+  assert.equal(
+    logged(evening, { day: '2026-01-31' }).brew.brewedAt,
+    new Date(2026, 0, 31, 20).toISOString(),
+  );
+  assert.equal(logged(evening, { day: '2026-06-10' }).brew.brewedAt, now.toISOString());
+  assert.match(logged(evening, { day: '2026-06-11' }).errors.day, /future/);
+  assert.match(logged(evening, { day: '' }).errors.day, /Choose the day/);
+});
