@@ -1,8 +1,10 @@
 import { readFile } from 'node:fs/promises';
+import { boxOf, cornersOf } from '@coffee-guide/domain/label/geometry';
 import * as ort from 'onnxruntime-node';
 import { DEFAULT_RECOGNITION_OPTIONS, DetectionService } from 'paddleocr';
 import { decodeLine } from './decodeLine.js';
 
+const MIN_SIDE = 16;
 const LINE_HEIGHT = 48;
 const MAX_LINE_WIDTH = 1600;
 
@@ -25,21 +27,24 @@ export async function loadModels({ detectionPath, recognitionPath, dictionaryPat
   const detector = new DetectionService(ort, detection, {
     channelOrder: 'bgr',
     limitType: 'resize_long',
-    boxScoreThreshold: 0.5,
+    // Low, because a line that curves round a bag fills its box poorly.
+    boxScoreThreshold: 0.4,
     unclipRatio: 1.6,
   });
 
   return {
-    /** The corners of each line, clockwise from the top left, with the picture scaled to `side`. */
+    /** A box around each line, found with the picture scaled to `side`. */
     async findLines(image, side) {
+      const thinness = Math.min(image.width, image.height) / Math.max(image.width, image.height);
+      if (side * thinness < MIN_SIDE) return [];
       const boxes = await detector.run(image, { maxSideLength: side });
-      return boxes.map((box) => box.points);
+      return boxes.map(({ points }) => boxOf(points));
     },
 
-    /** Reads from the first corner towards the second. */
-    async readLine(image, corners) {
-      const crop = image.cropRotated(corners);
-      const natural = Math.round((LINE_HEIGHT * crop.width) / crop.height);
+    /** The text in a box, with its letters widened by `stretch`. */
+    async readLine(image, box, stretch) {
+      const crop = image.cropRotated(cornersOf(box));
+      const natural = Math.round((stretch * LINE_HEIGHT * crop.width) / crop.height);
       const width = Math.min(MAX_LINE_WIDTH, Math.max(LINE_HEIGHT, natural));
       const pixels = crop.resize({ width, height: LINE_HEIGHT }).tensor({
         mean_values: DEFAULT_RECOGNITION_OPTIONS.mean,

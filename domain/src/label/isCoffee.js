@@ -1,0 +1,31 @@
+/** Whether the text is that of a coffee's packaging, and not of a mug, a menu or a packet of tea. */
+export function isCoffeeLabel(lines, { origin, process, tastingNotes, weightG }) {
+  const tokensOn = (some) =>
+    some.flatMap((line) => line.tokens).filter((token) => !token.isGuess || token.key.length > 6);
+  const tokens = tokensOn(lines);
+  const says = (test) => tokens.some(test);
+  const saysCoffee = says(
+    (token) => token.coffee || token.roastery || token.bean || token.key === 'espresso',
+  );
+  const isOfALot = Boolean(process && origin) || says((token) => token.variety && !token.region);
+  const noteLines = tastingNotes?.lines ?? [];
+  const isOtherGoods = tokensOn(lines.filter((line) => !noteLines.includes(line))).some(
+    (token) => token.otherGoods,
+  );
+  if (isOtherGoods && !saysCoffee && !isOfALot) return false;
+
+  const strongSigns = [
+    origin,
+    process,
+    tastingNotes,
+    says((token) => token.roastery || token.bean),
+  ];
+  const weakSigns = [
+    saysCoffee,
+    weightG,
+    says((token) => token.style),
+    says((token) => token.variety),
+    says((token) => token.isCaption && token.caption !== 'other' && token.caption !== 'weight'),
+  ];
+  return strongSigns.some(Boolean) || weakSigns.filter(Boolean).length >= 2;
+}

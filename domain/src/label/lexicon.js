@@ -1,0 +1,97 @@
+import { distance } from 'fastest-levenshtein';
+import { CAPTIONS } from '../vocabulary/captions.js';
+import { COUNTRY_SPELLINGS } from '../vocabulary/countries.js';
+import { LABEL_WORDS } from '../vocabulary/labelWords.js';
+import {
+  BASE_PROCESSES,
+  DECAFFEINATIONS,
+  FERMENTATIONS,
+  VARIETIES,
+} from '../vocabulary/processes.js';
+import { REGIONS } from '../vocabulary/regions.js';
+import { knownNotes } from '../vocabulary/tastingNotes.js';
+import { keyOf, terms, termsByMeaning } from '../vocabulary/terms.js';
+
+/** A key with the letters that recognition confuses made equal, and doubled letters made single. */
+export const shapeOf = (key) =>
+  key
+    .replace(/[1l]/g, 'i')
+    .replace(/0/g, 'o')
+    .replace(/5/g, 's')
+    .replace(/rn/g, 'm')
+    .replace(/(.)\1+/g, '$1');
+
+const byKey = new Map();
+
+function add(kind, entries) {
+  for (const [spelling, meaning] of entries) {
+    const key = keyOf(spelling);
+    byKey.set(key, { spelling, ...byKey.get(key), [kind]: meaning });
+  }
+}
+
+const plain = (list) => terms(list).map((term) => [term, true]);
+
+add(
+  'country',
+  Object.keys(COUNTRY_SPELLINGS).map((country) => [country, country]),
+);
+add('country', termsByMeaning(COUNTRY_SPELLINGS));
+add('region', termsByMeaning(REGIONS));
+add('variety', plain(VARIETIES));
+add(
+  'note',
+  [...knownNotes().values()].map((entry) => [entry.note, entry]),
+);
+add('process', termsByMeaning(BASE_PROCESSES));
+add('fermentation', termsByMeaning(FERMENTATIONS));
+add('decaffeination', termsByMeaning(DECAFFEINATIONS));
+for (const [kind, list] of Object.entries(LABEL_WORDS)) add(kind, plain(list));
+add('caption', termsByMeaning(CAPTIONS));
+
+const MIN_GUESS_LENGTH = 5;
+const byShape = new Map();
+// A misread word nearly always keeps its first or its last letter.
+const byOuterLetter = new Map();
+const outerLettersOf = (key) => [`${key[0]}-`, `-${key.at(-1)}`];
+
+for (const [key, term] of byKey) {
+  if (key.length < MIN_GUESS_LENGTH) continue;
+  if (!byShape.has(shapeOf(key))) byShape.set(shapeOf(key), term);
+  if (term.note?.isEnglish === false && key.length < 8) continue;
+  for (const letter of outerLettersOf(key)) {
+    if (!byOuterLetter.has(letter)) byOuterLetter.set(letter, []);
+    byOuterLetter.get(letter).push(key);
+  }
+}
+
+/**
+ * The term with this key: its `spelling`, and a property for each kind that it is of, holding the
+ * meaning. "Honey" has both `note` and `process`.
+ */
+export const exactTerm = (key) =>
+  byKey.get(key) ?? (key.length >= MIN_GUESS_LENGTH ? byShape.get(shapeOf(key)) : undefined);
+
+function mistakesAllowed(length, isClear) {
+  if (isClear) return length >= 7 ? 1 : 0;
+  return length >= 9 ? 2 : Number(length >= MIN_GUESS_LENGTH);
+}
+
+/** The term that a key is a misreading of. Clearly read text is given less benefit of the doubt. */
+export function nearTerm(key, isClear) {
+  let allowed = mistakesAllowed(key.length, isClear);
+  let nearest;
+  for (const other of outerLettersOf(key).flatMap((letter) => byOuterLetter.get(letter) ?? [])) {
+    if (allowed === 0) break;
+    if (Math.abs(other.length - key.length) > allowed) continue;
+    const mistakes = distance(key, other);
+    if (mistakes <= allowed) [nearest, allowed] = [other, mistakes - 1];
+  }
+  return byKey.get(nearest);
+}
+
+/** From 0 to 1: how alike two keys are, forgiving the usual misreadings. */
+export function likeness(key, other) {
+  const [a, b] = [shapeOf(key), shapeOf(other)];
+  return a && b ? 1 - distance(a, b) / Math.max(a.length, b.length) : 0;
+}
