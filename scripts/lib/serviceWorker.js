@@ -37,12 +37,14 @@ export async function addServiceWorker(folder) {
           request.mode === 'navigate' && !url.pathname.startsWith('/api/'),
         handler: 'NetworkOnly',
         options: {
-          networkTimeoutSeconds: 3,
           precacheFallback: { fallbackURL: '/index.html' },
           plugins: [
             {
+              // A connection that is there but carries nothing counts as none.
+              requestWillFetch: ({ request }) =>
+                new Request(request, { signal: AbortSignal.timeout(3000) }),
               // A proxy answers for a server that is down.
-              fetchDidSucceed({ response }) {
+              fetchDidSucceed: ({ response }) => {
                 if (response.status >= 500) throw new Error(`Status ${response.status}`);
                 return response;
               },
