@@ -3,16 +3,18 @@ import { CATEGORIES } from '../flavor/wheel.js';
 
 export const AXIS_GAP = 360 / CATEGORIES.length;
 /** Zero sits this far out, so that one category at 100% is still a shape and not a line. */
-export const ZERO_REACH = 0.2;
+export const ZERO_REACH = 0.16;
 const STEPS_PER_AXIS = 12;
 
-/** The share at the chart's rim: the largest one drawn, rounded up to a tenth. */
-export const rimShare = (...weightSets) =>
-  Math.ceil(Math.max(...weightSets.flatMap(Object.values)) * 10 - 1e-9) / 10;
+/** The share at the chart's rim: the largest one drawn. */
+export const rimShare = (...weightSets) => Math.max(...weightSets.flatMap(Object.values));
 
-/** How far each axis reaches, from `ZERO_REACH` to 1, in the wheel's order. */
+/**
+ * How far each axis reaches, from `ZERO_REACH` to 1, in the wheel's order. The eye reads a petal by
+ * its area, so the reach grows with the square root of the share.
+ */
 export const reachesOf = (weights, rim) =>
-  CATEGORIES.map(({ id }) => ZERO_REACH + ((1 - ZERO_REACH) * weights[id]) / rim);
+  CATEGORIES.map(({ id }) => ZERO_REACH + (1 - ZERO_REACH) * Math.sqrt(weights[id] / rim));
 
 // Eases from one axis to the next, so the curve passes through each value and never overshoots.
 function pointOnCurve(reaches, step, radius) {

@@ -1,4 +1,4 @@
-import { fold } from '@coffee-guide/domain/common/text';
+import { inWords } from '@coffee-guide/domain/fingerprint/summary';
 import { flavorName, MAX_FLAVOR_NOTES, toggleNote } from '@coffee-guide/domain/flavor/wheel';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -15,24 +15,20 @@ import { usePrintedNotes } from './useWheelIdOf';
 import { WheelMark } from './WheelMark';
 
 function Suggestions({ printed, chosen, onPick }) {
-  const byId = new Map(usePrintedNotes(printed).map(({ id, label }) => [id, label]));
-  const open = [...byId].filter(([id]) => !chosen.includes(id));
+  const ids = new Set(usePrintedNotes(printed).map(({ id }) => id));
+  const open = [...ids].filter((id) => !chosen.includes(id));
   if (!open.length || chosen.length >= MAX_FLAVOR_NOTES) return null;
   return (
     <View>
       <Text variant="caption" tone="muted">
-        On the bag. Add what you taste too:
+        {`The bag says ${inWords(printed)}. Tap what you taste too.`}
       </Text>
       <Wrap style={styles.chips}>
-        {open.map(([id, label]) => {
-          const words =
-            fold(label) === fold(flavorName(id)) ? flavorName(id) : `${label} → ${flavorName(id)}`;
-          return (
-            <Chip key={id} icon="add" label={`Add ${words}`} onPress={() => onPick(id)}>
-              {words}
-            </Chip>
-          );
-        })}
+        {open.map((id) => (
+          <Chip key={id} icon="add" label={`Add ${flavorName(id)}`} onPress={() => onPick(id)}>
+            {flavorName(id)}
+          </Chip>
+        ))}
       </Wrap>
     </View>
   );

@@ -15,11 +15,12 @@ import { deepFlavorColor, flavorColor } from './palette';
 /** The chart is drawn around the origin, to fit the narrowest phone unscaled. */
 export const RADAR_BOX = { left: -160, top: -152, width: 320, height: 300 };
 export const LABEL_RADIUS = 135;
-const RADIUS = 102;
+const RADIUS = 98;
+const BAND = { inner: 106, outer: 112 };
 export const GROUND_VIEW_BOX = '-114 -114 228 228';
-const GRID = [0.25, 0.5, 0.75, 1].map((step) => RADIUS * (ZERO_REACH + (1 - ZERO_REACH) * step));
+const GRID = [0.25, 0.5, 0.75].map((step) => RADIUS * (ZERO_REACH + (1 - ZERO_REACH) * step));
 // Copies of the outline inside it, like the ridges of a fingertip.
-const RIDGES = [0.22, 0.35, 0.48, 0.61, 0.74, 0.87];
+const RIDGES = [0.3, 0.42, 0.54, 0.66, 0.78, 0.89];
 
 export const AXES = CATEGORIES.map(({ id, name }, index) => ({
   id,
@@ -36,21 +37,17 @@ export const RadarGround = memo(function RadarGround() {
         const span = { start: angle - AXIS_GAP / 2, end: angle + AXIS_GAP / 2 };
         return (
           <G key={id} fill={flavorColor(id)}>
-            <Path d={ringSlice({ ...span, inner: 0, outer: RADIUS + 3 })} fillOpacity={0.14} />
+            <Path d={ringSlice({ ...span, inner: 0, outer: BAND.inner })} fillOpacity={0.14} />
+            <Path d={ringSlice({ ...span, ...BAND })} stroke={colors.page} strokeWidth={2} />
             <Path
-              d={ringSlice({ ...span, inner: RADIUS + 3, outer: RADIUS + 10 })}
-              stroke={colors.page}
-              strokeWidth={2}
-            />
-            <Path
-              d={`M0 0L${svgPoint(pointAt(angle, RADIUS))}`}
+              d={`M0 0L${svgPoint(pointAt(angle, BAND.inner))}`}
               stroke={flavorColor(id)}
               strokeOpacity={0.6}
             />
           </G>
         );
       })}
-      {GRID.slice(0, -1).map((ring) => (
+      {GRID.map((ring) => (
         <Circle key={ring} r={ring} fill="none" stroke={colors.page} strokeWidth={1.25} />
       ))}
     </G>
@@ -82,12 +79,13 @@ export function RadarShape({ reaches, behind }) {
           strokeWidth={0.3 + scale}
         />
       ))}
+      <Circle r={ZERO_REACH * RADIUS} fill={colors.page} />
       {dashed && <Path {...dashed} strokeOpacity={0.45} />}
       <Path
         d={outlinePath(reaches, RADIUS)}
         fill="none"
         stroke={colors.text}
-        strokeWidth={1.75}
+        strokeWidth={1.5}
         strokeLinejoin="round"
       />
       {AXES.map(({ id, angle }, axis) => {

@@ -7,7 +7,6 @@ import { usePalate, useTastingsLoading } from '../../hooks/useTastings';
 import { colors, radius, space } from '../../theme';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
-import { deepFlavorColor } from './palette';
 import { usePrintedNotes } from './useWheelIdOf';
 
 const LOOKS = {
@@ -18,10 +17,10 @@ const LOOKS = {
   new: { icon: 'explore', tone: 'primary', fill: colors.tint },
 };
 
-const LEANING_ICONS = {
-  likes: 'add-circle',
-  dislikes: 'remove-circle',
-  unsure: 'radio-button-unchecked',
+const LEANINGS = {
+  likes: { name: 'add-circle', tone: 'success' },
+  dislikes: { name: 'remove-circle', tone: 'warning' },
+  unsure: { name: 'radio-button-unchecked', tone: 'muted' },
 };
 
 function Verdict({ notes, style }) {
@@ -45,7 +44,7 @@ function Verdict({ notes, style }) {
       </View>
       {fit.reasons.map(({ basis, labels, liking, why }) => (
         <View key={basis} style={styles.line}>
-          <Icon name={LEANING_ICONS[leaningOf(liking)]} size={20} color={deepFlavorColor(basis)} />
+          <Icon {...LEANINGS[leaningOf(liking)]} size={20} />
           <View accessible style={styles.words}>
             <Text variant="small" weight="medium">
               {labels.join(', ')}

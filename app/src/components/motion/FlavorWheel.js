@@ -14,6 +14,7 @@ import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated
 import { useSize } from '../../hooks/useSize';
 import { colors, radius, space } from '../../theme';
 import { WheelMark } from '../flavor/WheelMark';
+import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { useWheelMotion } from './useWheelMotion';
@@ -22,6 +23,7 @@ import { WedgeArt, WholeWheel } from './wheelArt';
 // Up close, only the categories this near three o'clock are drawn. One picture of the whole
 // enlarged wheel would be a larger bitmap than Android draws.
 const DRAWN_DEGREES = 45;
+const PROMPT_HEIGHT = 72;
 
 /** Moves the origin to the wheel's centre, and scales a picture drawn for `view`, at any zoom. */
 function placement({ whole, close }, view, zoom) {
@@ -83,6 +85,21 @@ function Wedge({ category, views, motion: { turn, zoom }, chosen }) {
   );
 }
 
+/** Above the whole wheel, on a screen that has the room. */
+function Prompt({ room }) {
+  if (room < PROMPT_HEIGHT) return null;
+  return (
+    <View style={[styles.centred, { height: room }]}>
+      <Text variant="title" maxFontSizeMultiplier={1.3}>
+        What do you taste?
+      </Text>
+      <Text variant="small" tone="muted" maxFontSizeMultiplier={1.3}>
+        Start broad, then work outward.
+      </Text>
+    </View>
+  );
+}
+
 function Stage({ width, height, chosen, onToggle }) {
   const views = useMemo(
     () => ({ whole: wholeView(width, height), close: closeView(width, height) }),
@@ -103,6 +120,7 @@ function Stage({ width, height, chosen, onToggle }) {
           collapsable={false}
           style={styles.stage}
         >
+          {!motion.isClose && <Prompt room={height / 2 - views.whole.radii[3]} />}
           <Whole {...drawn} />
           {motion.isClose &&
             CATEGORY_SEGMENTS.filter(isNear).map((category) => (
@@ -112,7 +130,8 @@ function Stage({ width, height, chosen, onToggle }) {
       </GestureDetector>
       {motion.isClose && (
         <Touchable label="Show the whole wheel" onPress={motion.showWhole} style={styles.zoomOut}>
-          <WheelMark size={40} />
+          <Icon name="chevron-left" />
+          <WheelMark size={32} />
         </Touchable>
       )}
     </>
@@ -140,8 +159,10 @@ const styles = StyleSheet.create({
   zoomOut: {
     position: 'absolute',
     top: space.sm,
-    right: space.sm,
-    padding: 6,
+    left: space.sm,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingRight: 6,
     borderRadius: radius.round,
     backgroundColor: colors.page,
     boxShadow: '0 2px 8px rgba(0, 0, 0, 0.25)',

@@ -10,6 +10,7 @@ import { memo } from 'react';
 import Svg, { G, Path, Text } from 'react-native-svg';
 import { colors, fonts } from '../../theme';
 import { deepFlavorColor, flavorColor } from '../flavor/palette';
+import { noteColor } from './noteColors';
 
 // Each ring is paler than the one inside it.
 const RING_OPACITY = [1, 0.68, 0.4];
@@ -21,11 +22,12 @@ const linesOf = (name) =>
     : [name];
 
 const Slice = memo(function Slice({ segment, view, chosen, gap }) {
+  const ownColor = chosen ? deepFlavorColor(segment.id) : noteColor(segment.name);
   return (
     <Path
       d={ringSlice(boundsOf(segment, view))}
-      fill={chosen ? deepFlavorColor(segment.id) : flavorColor(segment.id)}
-      fillOpacity={chosen ? 1 : RING_OPACITY[segment.ring]}
+      fill={ownColor ?? flavorColor(segment.id)}
+      fillOpacity={ownColor ? 1 : RING_OPACITY[segment.ring]}
       stroke={colors.page}
       strokeWidth={gap}
     />

@@ -67,7 +67,7 @@ function Month({ month, noteCount, weights }) {
           {monthLabel(month)}
         </Text>
         <Text variant="caption" tone="muted">
-          {`${countOf(noteCount, 'note')}, ${weights ? `${ranked(weights)[0].name} first` : 'too few to chart'}`}
+          {`${countOf(noteCount, 'note')} · ${weights ? `most: ${ranked(weights)[0].name}` : 'too few to chart'}`}
         </Text>
       </View>
       {weights && (

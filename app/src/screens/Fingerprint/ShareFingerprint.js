@@ -3,6 +3,7 @@ import { topNotes } from '@coffee-guide/domain/fingerprint/breakdown';
 import { reachesOf, rimShare } from '@coffee-guide/domain/fingerprint/radar';
 import { sharesInWords, summaryOf } from '@coffee-guide/domain/fingerprint/summary';
 import { PERIOD_NAMES } from '@coffee-guide/domain/fingerprint/tastings';
+import { ranked } from '@coffee-guide/domain/fingerprint/weights';
 import { flavorName } from '@coffee-guide/domain/flavor/wheel';
 import { useRef, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
@@ -17,7 +18,6 @@ import { Sheet } from '../../components/Sheet';
 import { SHARE_IMAGE, shareImage } from '../../device/shareImage';
 import { useAction } from '../../hooks/useAction';
 import { useSize } from '../../hooks/useSize';
-import { useUser } from '../../hooks/useUser';
 import { colors, space } from '../../theme';
 
 const CARD = { width: 400, height: 500 };
@@ -60,7 +60,16 @@ function NotePills({ notes, y }) {
   ));
 }
 
-function Card({ ref, scale, name, period, print: { noteCount, weights, tastings } }) {
+/** The shares again, as a band along the top edge. */
+function Stripe({ weights }) {
+  const parts = ranked(weights);
+  return parts.map(({ id }, index) => {
+    const x = parts.slice(0, index).reduce((sum, { share }) => sum + share * CARD.width, 0);
+    return <Rect key={id} x={x} width={CARD.width - x} height={10} fill={flavorColor(id)} />;
+  });
+}
+
+function Card({ ref, scale, period, print: { noteCount, weights, tastings } }) {
   const lines = summaryOf(weights, 'My').match(LINE);
   return (
     <Svg
@@ -70,12 +79,13 @@ function Card({ ref, scale, name, period, print: { noteCount, weights, tastings 
       viewBox={`0 0 ${CARD.width} ${CARD.height}`}
     >
       <Rect {...CARD} fill={colors.page} />
+      <Stripe weights={weights} />
       <G transform={`translate(${CARD.width / 2} 0)`}>
-        <Line y={42} size={22} weight="bold">
+        <Line y={44} size={22} weight="bold">
           {IMAGE.title}
         </Line>
-        <Line y={62} size={12} tone="muted">
-          {`${name} · ${PERIOD_NAMES[period]} · ${countOf(noteCount, 'note')}`}
+        <Line y={63} size={12} tone="muted">
+          {`${PERIOD_NAMES[period]} · ${countOf(noteCount, 'note')}`}
         </Line>
         <G transform="translate(0 230)">
           <RadarGround />
@@ -102,7 +112,6 @@ function Card({ ref, scale, name, period, print: { noteCount, weights, tastings 
 }
 
 function Preview({ print, period, onClose }) {
-  const { displayName } = useUser();
   const [room, onLayout] = useSize();
   const card = useRef(null);
   const sharing = useAction(() => shareImage(card.current, IMAGE));
@@ -120,7 +129,7 @@ function Preview({ print, period, onClose }) {
               <Card
                 ref={card}
                 scale={Math.min(room.width / CARD.width, room.height / CARD.height)}
-                name={displayName}
+
                 period={period}
                 print={print}
               />

@@ -7,7 +7,6 @@ import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
 import { DetailScreen } from '../../components/DetailScreen';
 import { Facts } from '../../components/Facts';
-import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Row';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
@@ -47,10 +46,12 @@ function Stats() {
   return <Facts facts={facts} columns={4.5} />;
 }
 
-function UnsentRow({ onPress }) {
+/** Changes that need the user go above the fold; those that only wait go with the other rows. */
+function UnsentRow({ stuckOnes = false, onPress }) {
   const unsent = useUnsent();
-  if (!unsent.length) return null;
+
   const stuck = unsent.filter(({ state }) => state !== 'waiting').length;
+  if (!unsent.length || stuckOnes !== stuck > 0) return null;
   const subtitle = stuck ? `${stuck} could not be sent` : `${unsent.length} waiting to be sent`;
   return (
     <Row
@@ -95,12 +96,17 @@ export function ProfileScreen({ navigation }) {
   return (
     <DetailScreen
       title="Profile"
-      actions={<IconButton icon="dynamic-feed" label="Open the feed" onPress={open('Feed')} />}
+      actions={
+        <Button kind="text" icon="group" onPress={open('Feed')}>
+          Friends
+        </Button>
+      }
     >
       <Section>
         <Identity user={user} counts={counts} />
         <Stats />
       </Section>
+      <UnsentRow stuckOnes onPress={open('Unsent')} />
       <FingerprintSection navigation={navigation} />
       <UnsentRow onPress={open('Unsent')} />
       <Row
