@@ -13,7 +13,6 @@ import { paperTheme } from './libraryThemes';
 import { Navigator } from './navigation/Navigator';
 import { FirstRun } from './screens/Auth/FirstRun';
 import { SignIn } from './screens/Auth/SignIn';
-import { Services } from './Services';
 
 // Sign-in stands outside the navigator, so a link opened while signed out still opens afterwards.
 function Gate({ initialState }) {
@@ -25,11 +24,7 @@ function Gate({ initialState }) {
   if (status === 'loading') return null;
   if (status === 'signedOut') return <SignIn />;
   if (!user.displayName) return <FirstRun />;
-  return (
-    <Services key={user.id}>
-      <Navigator initialState={initialState} />
-    </Services>
-  );
+  return <Navigator key={user.id} initialState={initialState} />;
 }
 
 export function App({ initialState }) {

@@ -1,13 +1,14 @@
 import { useEffect } from 'react';
+import { BrewReminders } from './components/brewing/BrewReminders';
 import { startCrashReports } from './device/crashReports';
 import { useServerOptions } from './hooks/useServerOptions';
 
 /** What keeps running while someone is signed in, whichever screen is open. */
-export function Services({ children }) {
+export function Services() {
   const { sentryDsn } = useServerOptions();
   useEffect(() => {
     if (sentryDsn) startCrashReports(sentryDsn);
   }, [sentryDsn]);
 
-  return children;
+  return <BrewReminders />;
 }

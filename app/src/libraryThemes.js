@@ -1,14 +1,14 @@
 import { DefaultTheme } from '@react-navigation/native';
-import { configureFonts, MD3LightTheme } from 'react-native-paper';
+import { configureFonts, DefaultTheme as md3Light } from 'react-native-paper';
 import { colors, fonts } from './theme';
 
 export const paperTheme = {
-  ...MD3LightTheme,
+  ...md3Light,
   fonts: configureFonts({
     config: { fontFamily: fonts.regular, fontWeight: 'normal', letterSpacing: 0 },
   }),
   colors: {
-    ...MD3LightTheme.colors,
+    ...md3Light.colors,
     primary: colors.primary,
     onPrimary: colors.onPrimary,
     primaryContainer: colors.fill,

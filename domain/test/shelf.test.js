@@ -1,6 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
+import { unitsFor } from '../src/brewing/units.js';
+import { bagFromForm, bagToForm } from '../src/shelf/bagForm.js';
+import { bagInput } from '../src/shelf/schema.js';
 import { addDays, latestToday, localDay, whenLabel } from '../src/common/days.js';
 import {
   arrangeShelf,
@@ -93,5 +96,19 @@ test('recent moments are named by calendar day', () => {
   assert.deepEqual(
     ['2026-01-05T00:01', '2026-01-04T23:59', '2026-01-01T12:00', '2025-12-20T12:00'].map(label),
     ['Today', 'Yesterday', '4 days ago', '20 Dec 2025'],
+  );
+});
+
+test('opening and saving a bag in ounces changes nothing that was stored', () => {
+  const { weight } = unitsFor({ weightUnit: 'oz' });
+  fc.assert(
+    fc.property(fc.integer({ min: 1, max: 10_000 }), (weightG) => {
+      const saved = bagInput.parse({ name: 'Guji', weightG, tastingNotes: ['Sweet, round'] });
+      assert.deepEqual(
+        bagFromForm(bagToForm(saved, weight), { saved, weight, today: '2026-03-10' }),
+        { bag: saved },
+      );
+    }),
+    { seed: 2 },
   );
 });

@@ -3,6 +3,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { ErrorBoundary } from '../components/ErrorBoundary';
 import { navigationTheme } from '../libraryThemes';
+import { Services } from '../Services';
 import { linking, STACK, TABS } from './routes';
 import { TabBar } from './TabBar';
 
@@ -49,6 +50,7 @@ export function Navigator({ initialState }) {
         <Stack.Screen name="Tabs" component={Tabs} />
         {screensOf(Stack, STACK)}
       </Stack.Navigator>
+      <Services />
     </NavigationContainer>
   );
 }

@@ -1,5 +1,6 @@
 import { daysBetween } from '../common/days.js';
 import { countOf, fold, matcherFor } from '../common/text.js';
+import { MAX_FLAVOR_NOTES } from '../flavor/wheel.js';
 
 const AGE_BADGE_AFTER_DAYS = 30;
 
@@ -53,4 +54,24 @@ export function splitNotes(text) {
   return notes.filter(
     (note, index) => notes.findIndex((other) => fold(other) === fold(note)) === index,
   );
+}
+
+/** A fresh bag of a coffee bought before: what was printed on it, with no dates or history. */
+export const sameCoffeeAgain = ({ name, roaster, origin, process, tastingNotes, weightG }) => ({
+  name,
+  roaster,
+  origin,
+  process,
+  tastingNotes,
+  weightG,
+});
+
+/** The flavor notes that these brews name most, most often first. */
+export function mostTasted(brews) {
+  const counts = new Map();
+  for (const note of brews.flatMap((brew) => brew.flavorNotes))
+    counts.set(note, (counts.get(note) ?? 0) + 1);
+  return [...counts.keys()]
+    .sort((a, b) => counts.get(b) - counts.get(a))
+    .slice(0, MAX_FLAVOR_NOTES);
 }

@@ -1,6 +1,8 @@
 import * as z from 'zod';
 import { between, day, photoKey, requiredText, stars, text } from '../common/fields.js';
 
+export const BAG_WEIGHT_G = { min: 1, max: 10_000 };
+
 export const bagInput = z.object({
   name: requiredText(120, 'Name'),
   roaster: text(120, 'Roaster').default(''),
@@ -14,7 +16,7 @@ export const bagInput = z.object({
   openedDate: day.nullable().default(null),
   status: z.enum(['active', 'finished']).default('active'),
   rating: stars('the coffee').nullable().default(null),
-  weightG: between(1, 10_000, 'Weight 1–10000 g').nullable().default(null),
+  weightG: between(BAG_WEIGHT_G.min, BAG_WEIGHT_G.max, 'Weight 1–10000 g').nullable().default(null),
   photoKey: photoKey.nullable().default(null),
   scanStatus: z.enum(['none', 'pending', 'done', 'failed']).default('none'),
 });

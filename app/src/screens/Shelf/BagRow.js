@@ -1,1 +1,43 @@
-export const BagRow = () => null;
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { countOf } from '@coffee-guide/domain/common/text';
+import { roastAgeLabel, showsAgeBadge } from '@coffee-guide/domain/shelf/rules';
+import { BagThumb } from '../../components/BagThumb';
+import { Wrap } from '../../components/Pill';
+import { Row } from '../../components/Row';
+import { syncLabel } from '../../components/SyncNotice';
+import { Text } from '../../components/Text';
+import { AgeBadge } from './AgeBadge';
+
+const joined = (parts) => parts.filter(Boolean).join(' · ');
+
+export const BagRow = memo(function BagRow({ bag, today, left }) {
+  const navigation = useNavigation();
+  const active = bag.status === 'active';
+  const aged = active && showsAgeBadge(bag, today);
+  const state = [
+    !aged && active && roastAgeLabel(bag, today),
+    countOf(bag.brewCount, 'brew'),
+    active && left && `${left} left`,
+    syncLabel(bag.sync),
+  ];
+  return (
+    <Row
+      title={bag.name}
+      subtitle={joined([bag.roaster, bag.origin])}
+      leading={<BagThumb bag={bag} />}
+      rating={bag.rating}
+      tinted={active}
+      onPress={() => navigation.navigate('BagDetail', { bagId: bag.id })}
+    >
+      <Text variant="caption" tone={active ? 'primary' : 'muted'}>
+        {joined(state)}
+      </Text>
+      {aged && (
+        <Wrap>
+          <AgeBadge bag={bag} today={today} />
+        </Wrap>
+      )}
+    </Row>
+  );
+});

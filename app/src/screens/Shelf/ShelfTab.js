@@ -1,7 +1,9 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { gramsLeft } from '@coffee-guide/domain/brewing/gramsLeft';
 import { arrangeShelf } from '@coffee-guide/domain/shelf/rules';
 import { client } from '../../client';
+import { useUnits } from '../../components/brewing/useUnits';
 import { Choice } from '../../components/Chip';
 import { EmptyState } from '../../components/EmptyState';
 import { Fab } from '../../components/Fab';
@@ -13,6 +15,7 @@ import { useCollection, useFirstLoad } from '../../hooks/useCollection';
 import { useToday } from '../../hooks/useToday';
 import { space } from '../../theme';
 import { BagRow } from './BagRow';
+import { useBrewsByBag } from './useBrewsByBag';
 
 const STATUSES = [
   { value: 'active', label: 'Active' },
@@ -55,6 +58,8 @@ export function ShelfTab({ navigation }) {
   const bags = useCollection('bags');
   const loading = useFirstLoad('bags');
   const today = useToday();
+  const brewsOf = useBrewsByBag();
+  const { weight } = useUnits();
   const [status, setStatus] = useState('active');
   const [query, setQuery] = useState('');
   const [order, setOrder] = useState('freshest');
@@ -102,7 +107,13 @@ export function ShelfTab({ navigation }) {
         items={shown}
         loading={loading}
         refresh={client.sync}
-        renderRow={(bag) => <BagRow bag={bag} today={today} />}
+        renderRow={(bag) => (
+          <BagRow
+            bag={bag}
+            today={today}
+            left={bag.weightG && weight.label(gramsLeft(bag, brewsOf(bag.id)))}
+          />
+        )}
         empty={emptyStateFor({ query, status, hasBags: bags.length > 0, addActions: [scan, add] })}
         underFab
       />

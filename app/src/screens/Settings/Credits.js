@@ -1,0 +1,35 @@
+import { Linking } from 'react-native';
+import { DetailScreen } from '../../components/DetailScreen';
+import { Icon } from '../../components/Icon';
+import { toastError } from '../../components/Overlays';
+import { Row } from '../../components/Row';
+
+const CREDITS = [
+  ['Cafés', '© OpenStreetMap contributors, ODbL 1.0', 'https://www.openstreetmap.org/copyright'],
+  [
+    'Flavor wheel',
+    '© 2016 Specialty Coffee Association and World Coffee Research, CC BY-NC-ND 4.0',
+    'https://sca.coffee',
+  ],
+  ['Cities', 'GeoNames, CC BY 4.0', 'https://www.geonames.org'],
+  ['Map', 'Mapbox, where set up, and MapLibre', 'https://www.mapbox.com/about/maps'],
+  ['Text recognition', 'PaddleOCR models, Apache 2.0', 'https://github.com/PaddlePaddle/PaddleOCR'],
+  ['Type and icons', 'Roboto, OFL 1.1, and Material Icons, Apache 2.0', 'https://fonts.google.com'],
+];
+
+export function Credits() {
+  return (
+    <DetailScreen title="Credits">
+      {CREDITS.map(([title, credit, url]) => (
+        <Row
+          key={title}
+          title={title}
+          subtitle={credit}
+          trailing={<Icon name="open-in-new" size={20} tone="muted" />}
+          onPress={() => Linking.openURL(url).catch(toastError)}
+        />
+      ))}
+      <Row title="Tutorial videos" subtitle="Each guide names the maker of its video." />
+    </DetailScreen>
+  );
+}

@@ -1,0 +1,28 @@
+import { bagProblems, splitNotes } from './rules.js';
+import { BAG_WEIGHT_G, bagInput } from './schema.js';
+
+const BLANK = { ...bagInput.parse({ name: '-' }), name: '' };
+
+/** A bag as its form holds it: notes and weight are text. `weight` is a measure from units.js. */
+export function bagToForm(bag, weight) {
+  const { tastingNotes, weightG, ...rest } = Object.fromEntries(
+    Object.keys(BLANK).map((name) => [name, bag?.[name] ?? BLANK[name]]),
+  );
+  return { ...rest, tastingNotes: tastingNotes.join(', '), weightG: weight.digits(weightG) };
+}
+
+/** Gives `{bag}`, or `{problems}` by field. What the user left alone keeps its `saved` value exactly. */
+export function bagFromForm(values, { saved, weight, today }) {
+  const grams = weight.read(values.weightG, saved?.weightG);
+  const notesUntouched = saved?.tastingNotes.join(', ') === values.tastingNotes;
+  const { data: bag, error } = bagInput.safeParse({
+    ...values,
+    tastingNotes: notesUntouched ? saved.tastingNotes : splitNotes(values.tastingNotes),
+    weightG: grams.value,
+  });
+  const problems = { ...bagProblems(values, today) };
+  for (const { path, message } of error?.issues ?? []) problems[path[0]] = message;
+  if (problems.weightG) problems.weightG = `Weight ${weight.range(BAG_WEIGHT_G)}`;
+  if (grams.error) problems.weightG = grams.error;
+  return Object.keys(problems).length > 0 ? { problems } : { bag };
+}

@@ -1,0 +1,123 @@
+import { randomUUID } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
+import { createServer } from 'node:http';
+import { text } from 'node:stream/consumers';
+import {
+  button,
+  checkScreen,
+  enterCode,
+  expect,
+  field,
+  shown,
+  signIn,
+  test,
+} from './support/index.js';
+
+test('settings are saved to the account', async ({ page, server }) => {
+  const ann = await signIn(page, server, { path: '/settings' });
+  await page.getByRole('switch', { name: 'Start in advanced mode' }).click();
+  await page.getByRole('radio', { name: 'Ounces' }).click();
+  await page.getByRole('radio', { name: '°F' }).click();
+  await checkScreen(page, 'settings');
+
+  await button(page, /Followers only/).click();
+  await field(page, 'Display name').fill(' Annie ');
+  await page.getByRole('switch', { name: 'Public profile' }).click();
+  await checkScreen(page, 'profile-editor');
+  await button(page, 'Save').click();
+  await expect
+    .poll(async () => (await ann.get('/me')).body)
+    .toMatchObject({
+      displayName: 'Annie',
+      privacy: 'public',
+      advancedDefault: true,
+      weightUnit: 'oz',
+      temperatureUnit: 'F',
+    });
+
+  await button(page, 'Credits').click();
+  await expect(shown(page, '© OpenStreetMap contributors, ODbL 1.0')).toBeVisible();
+  await checkScreen(page, 'credits');
+});
+
+test('signing out warns of unsent changes, and they go out at the next sign-in', async ({
+  page,
+  context,
+  server,
+}) => {
+  const ann = await signIn(page, server, { path: '/settings' });
+  await expect(button(page, 'Sign out')).toBeVisible();
+  await context.setOffline(true);
+  await page.getByRole('radio', { name: 'Ounces' }).click();
+  await expect(page.getByRole('radio', { name: 'Ounces' })).toBeChecked();
+  await button(page, 'Sign out').click();
+  await expect(shown(page, '1 change not sent yet')).toBeVisible();
+  await button(page, 'Sign out anyway').click();
+  await expect(shown(page, 'Signing in needs a connection.')).toBeVisible();
+
+  await context.setOffline(false);
+  await enterCode(page, server, 'ann@example.com');
+  await expect(page.getByRole('tab', { name: 'Map' }).last()).toHaveAttribute(
+    'aria-selected',
+    'true',
+  );
+  await expect.poll(async () => (await ann.get('/me')).body.weightUnit).toBe('oz');
+});
+
+test('a user exports their data and deletes the account', async ({ page, server }) => {
+  const ann = await signIn(page, server, { path: '/settings' });
+  await ann.put(`/bags/${randomUUID()}`, { name: 'Hillside Lot' });
+  const downloading = page.waitForEvent('download');
+  await button(page, 'Export my data').click();
+  const exported = JSON.parse(await readFile(await (await downloading).path(), 'utf8'));
+  expect(exported.bags).toMatchObject([{ name: 'Hillside Lot' }]);
+
+  await button(page, 'Delete account').click();
+  await button(page, 'Delete everything').click();
+  await expect(button(page, 'Send me a code')).toBeVisible();
+  expect(await server.db.selectFrom('bags').selectAll().execute()).toEqual([]);
+});
+
+const withSentry = test.extend({
+  sentry: async ({}, provide) => {
+    const envelopes = [];
+    const inbox = createServer(async (request, response) => {
+      envelopes.push(await text(request));
+      response.writeHead(200, { 'access-control-allow-origin': '*' }).end();
+    });
+    await new Promise((resolve) => inbox.listen(0, '127.0.0.1', resolve));
+    await provide({ envelopes, dsn: `http://key@127.0.0.1:${inbox.address().port}/1` });
+    inbox.close().closeAllConnections();
+  },
+  serverEnv: ({ sentry }, provide) => provide({ SENTRY_DSN: sentry.dsn }),
+});
+
+withSentry(
+  'a crash shows a screen that recovers, and its report holds nothing private',
+  async ({ page, server, sentry }) => {
+    const ann = await server.signIn();
+    await ann.put(`/bags/${randomUUID()}`, { name: 'Hillside Lot', rating: 4 });
+    await signIn(page, server, { path: '/settings' });
+    await expect(button(page, 'Sign out')).toBeVisible();
+    await page.evaluate((secrets) => {
+      const { getTimezoneOffset } = Date.prototype;
+      const patch = (method) => Object.assign(Date.prototype, { getTimezoneOffset: method });
+      window.mend = () => void patch(getTimezoneOffset);
+      patch(() => {
+        throw new Error(`Broken for ${secrets}`);
+      });
+      history.pushState(null, '', '/shelf');
+      dispatchEvent(new PopStateEvent('popstate'));
+    }, `ann@example.com at 52.5201, 13.4051 with ${ann.token}`);
+    await expect(shown(page, 'Something went wrong')).toBeVisible();
+    await page.evaluate(() => window.mend());
+    await checkScreen(page, 'crash');
+    await button(page, 'Try again').click();
+    await expect(shown(page, 'Hillside Lot')).toBeVisible();
+
+    await expect
+      .poll(() => sentry.envelopes.join())
+      .toContain('Broken for [email] at [number], [number] with [token]');
+    expect(sentry.envelopes.join()).not.toMatch(/ann@|52\.5201|eyJ/);
+  },
+);
