@@ -61,8 +61,10 @@ export function createWrites({ store, view, outbox, photos, newId, now }) {
   }
 
   function create(collection, input) {
-    const { schema, keyedBy = 'id', stamps = [] } = COLLECTIONS[collection];
+    const { schema, patches, keyedBy = 'id', stamps = [] } = COLLECTIONS[collection];
     const rowId = input[keyedBy] ?? newId();
+    // The server ignores a second create, so saving under the same id again has to be an edit.
+    if (patches && rowOf(collection, rowId)) return update(collection, rowId, input);
     const createdAt = keyedBy === 'id' ? undefined : rowOf(collection, rowId)?.createdAt;
     const time = createdAt ?? new Date(now()).toISOString();
     const body = validate(schema, input);

@@ -59,6 +59,17 @@ describe('Unsent rows', () => {
     );
   });
 
+  test('saving twice under one id keeps the second save', async () => {
+    const { ann, phone, client } = await annWithPhone();
+    const { id } = await client.create('brews', { rating: 2 });
+    await client.create('brews', { id, rating: 5 });
+    await phone.idle();
+    assert.deepEqual(
+      (await onServer(ann, '/brews')).map((brew) => brew.rating),
+      [5],
+    );
+  });
+
   test('keep their order when the clock is set back', async () => {
     const { ann, phone, client } = await annWithPhone();
     await phone.setOnline(false);

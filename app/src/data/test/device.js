@@ -32,7 +32,10 @@ export const isWrite = (config) => config.method !== 'get';
  * A phone for the real data layer to run on, against a real server. Its storage, files and token
  * outlive `restart()`; timers fire only on `passTime()`.
  */
-export function createDevice(server, { values = new Map(), photos = new Map(), token } = {}) {
+export function createDevice(
+  server,
+  { values = new Map(), photos = new Map(), token, online = true } = {},
+) {
   const send = inMemoryAdapter(server.app);
   const waiting = new Map();
   let life;
@@ -44,7 +47,7 @@ export function createDevice(server, { values = new Map(), photos = new Map(), t
     token,
     folder: 'file:///first-install/',
     capacity: Infinity,
-    online: true,
+    online,
     requests: [],
     errors: [],
     clockOffset: 0,

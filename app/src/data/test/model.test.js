@@ -6,7 +6,7 @@ import { PlainError } from '../errors.js';
 import { FAULTS, isWrite } from './device.js';
 import { onServer, RECIPE, STARS, startWorld } from './support.js';
 
-const SEEDS = Number(process.env.SYNC_SEEDS ?? 20);
+const SEEDS = Number(process.env.SYNC_SEEDS ?? 30);
 const FIRST_SEED = Number(process.env.SYNC_FIRST_SEED ?? 1);
 const STEPS = 60;
 
