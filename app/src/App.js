@@ -15,7 +15,7 @@ import { FirstRun } from './screens/Auth/FirstRun';
 import { SignIn } from './screens/Auth/SignIn';
 
 // Sign-in stands outside the navigator, so a link opened while signed out still opens afterwards.
-function Gate({ initialState }) {
+function Gate() {
   const { status, error } = useSession();
   const user = useUser();
   const launched = useLaunch(status !== 'loading' || Boolean(error));
@@ -24,10 +24,10 @@ function Gate({ initialState }) {
   if (status === 'loading') return null;
   if (status === 'signedOut') return <SignIn />;
   if (!user.displayName) return <FirstRun />;
-  return <Navigator key={user.id} initialState={initialState} />;
+  return <Navigator key={user.id} />;
 }
 
-export function App({ initialState }) {
+export function App() {
   return (
     <SafeAreaProvider>
       <PaperProvider theme={paperTheme}>
@@ -35,7 +35,7 @@ export function App({ initialState }) {
         <Column>
           <ErrorBoundary>
             <DataProvider>
-              <Gate initialState={initialState} />
+              <Gate />
             </DataProvider>
           </ErrorBoundary>
           <Overlays />

@@ -4,6 +4,7 @@ import { brotliCompress, constants, gzip } from 'node:zlib';
 import { expo } from './expo.js';
 import { writeIconSubset } from './iconSubset.js';
 import { filesAt, inProject } from './project.js';
+import { addServiceWorker } from './serviceWorker.js';
 import { whenChanged } from './stamp.js';
 
 const SOURCES = [
@@ -32,6 +33,7 @@ export const ensureWebBuild = () =>
     expo(['export', '--platform', 'web', '--output-dir', dist], {
       env: { ICON_SUBSET_DIR: icons },
     });
+    await addServiceWorker(dist);
     await Promise.all(
       filesAt(dist)
         .filter((file) => COMPRESSIBLE.test(file))

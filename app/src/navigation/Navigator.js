@@ -5,6 +5,7 @@ import { ErrorBoundary } from '../components/ErrorBoundary';
 import { navigationTheme } from '../libraryThemes';
 import { Services } from '../Services';
 import { linking, STACK, TABS } from './routes';
+import { startState } from './startState';
 import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator();
@@ -38,13 +39,13 @@ function Tabs() {
   );
 }
 
-export function Navigator({ initialState }) {
+export function Navigator() {
   return (
     <NavigationContainer
       theme={navigationTheme}
       linking={linking}
       documentTitle={documentTitle}
-      initialState={initialState}
+      initialState={startState()}
     >
       <Stack.Navigator screenOptions={NO_HEADER} screenLayout={guarded}>
         <Stack.Screen name="Tabs" component={Tabs} />

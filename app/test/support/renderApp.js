@@ -2,6 +2,7 @@ import { render } from '@testing-library/react-native';
 import { App } from '../../src/App';
 import { client } from '../../src/client';
 import { TABS } from '../../src/navigation/routes';
+import { setStartState } from '../../src/navigation/startState';
 
 client.api.defaults.adapter = 'http';
 
@@ -13,5 +14,6 @@ export function renderApp(name, params) {
   const routes = TABS.some((tab) => tab.name === name)
     ? [{ name: 'Tabs', state: { routes: [route] } }]
     : [route];
-  return render(<App initialState={{ routes }} />);
+  setStartState({ routes });
+  return render(<App />);
 }

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { countOf } from '@coffee-guide/domain/common/text';
 import { client } from '../../client';
 import { Button } from '../../components/Button';
@@ -9,7 +8,7 @@ import { Text } from '../../components/Text';
 import { saveJsonFile } from '../../device/saveFile';
 import { useAction } from '../../hooks/useAction';
 import { useUnsent } from '../../hooks/useUnsent';
-import { openTab } from '../../navigation/openTab';
+import { setStartState } from '../../navigation/startState';
 
 async function exportData() {
   await client.sync();
@@ -17,15 +16,14 @@ async function exportData() {
   await saveJsonFile('coffee-guide-export.json', JSON.stringify(data, null, 2));
 }
 
-export function AccountActions({ email }) {
-  const navigation = useNavigation();
-  const unsent = useUnsent().length;
+// The next person to sign in here should start on the map, not in Settings.
+async function leave(options) {
+  setStartState({ routes: [{ name: 'Tabs' }] });
+  await client.signOut(options);
+}
 
-  // The next person to sign in here should start on the map, not in Settings.
-  async function leave(options) {
-    openTab(navigation, 'MapTab');
-    await client.signOut(options);
-  }
+export function AccountActions({ email }) {
+  const unsent = useUnsent().length;
 
   async function signOut() {
     const question = {
