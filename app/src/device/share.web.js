@@ -1,4 +1,5 @@
-export async function shareLink({ title, text, url }) {
+export async function shareLink({ title, text, path }) {
+  const url = location.origin + path;
   if (!navigator.share) {
     await navigator.clipboard.writeText(url);
     return true;

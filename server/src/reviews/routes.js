@@ -10,7 +10,6 @@ import {
 import { tasteSummary } from '@coffee-guide/domain/reviews/tally';
 import { reviewInput } from '@coffee-guide/domain/shops/schema';
 import { pageQuery } from '../db/paging.js';
-import { Refusal } from '../http/refusals.js';
 import { knownShopId } from './knownShop.js';
 import { galleryPage } from './photos.js';
 import { findReviewWithShop, ownReviewsPage, shopReviewsPage, tallyOf } from './read.js';
@@ -18,15 +17,8 @@ import { deleteReview, saveReview } from './write.js';
 
 const oneShop = z.object({ shopId: uuid });
 const shopPage = pageQuery.extend(oneShop.shape);
-const writeHeaders = z.looseObject({
-  'idempotency-key': uuid.optional().describe('A write sent again with its key changes nothing'),
-});
 
-const writeOf = ({ user, params, headers }) => ({
-  userId: user.id,
-  shopId: params.shopId,
-  key: headers['idempotency-key'],
-});
+const writeOf = ({ user, params }) => ({ userId: user.id, shopId: params.shopId });
 
 export default async function reviewRoutes(app) {
   const { db } = app;
@@ -58,28 +50,29 @@ export default async function reviewRoutes(app) {
     async ({ query: { shopId, ...page } }) => galleryPage(db, await knownShopId(db, shopId), page),
   );
 
-  const write = { params: oneShop, headers: writeHeaders };
-
   app.put(
     '/reviews/by-shop/:shopId',
-    { schema: { ...write, body: reviewInput, response: { 200: ownReview } } },
+    { schema: { params: oneShop, body: reviewInput, response: { 200: ownReview } } },
     async (request) => {
       const { review, changed } = await db.transaction().execute(async (trx) => {
         const input = request.body;
         const saved = await saveReview(trx, { ...writeOf(request), input, now: app.now() });
         return { ...saved, review: await findReviewWithShop(trx, saved.id) };
       });
-      if (!review) throw new Refusal(410, 'This review has since been deleted');
       if (changed) await announce(review.id, review.userId, review.status !== 'visible');
       return review;
     },
   );
 
-  app.delete('/reviews/by-shop/:shopId', { schema: write }, async (request, reply) => {
-    const { id, changed } = await db
-      .transaction()
-      .execute((trx) => deleteReview(trx, writeOf(request)));
-    if (changed) await announce(id, request.user.id, true);
-    return reply.code(204).send();
-  });
+  app.delete(
+    '/reviews/by-shop/:shopId',
+    { schema: { params: oneShop } },
+    async (request, reply) => {
+      const { id, changed } = await db
+        .transaction()
+        .execute((trx) => deleteReview(trx, writeOf(request)));
+      if (changed) await announce(id, request.user.id, true);
+      return reply.code(204).send();
+    },
+  );
 }

@@ -51,25 +51,12 @@ async function replaceReview(trx, before, after) {
 
 const lockAuthor = (trx, userId) => lock(trx, `reviews-by:${userId}`);
 
-/** Records the key, and tells whether a write with that key was applied before. */
-async function isReplay(trx, userId, key) {
-  if (!key) return false;
-  const recorded = await trx
-    .insertInto('reviewWrites')
-    .values({ userId, key })
-    .onConflict((conflict) => conflict.doNothing())
-    .returning('key')
-    .executeTakeFirst();
-  return !recorded;
-}
-
-async function beginWrite(trx, { userId, shopId: idOrAlias, key }) {
+async function beginWrite(trx, { userId, shopId: idOrAlias }) {
   await lockAuthor(trx, userId);
   const shopId = await beginShopChange(trx, idOrAlias);
   if (!shopId) throw notFound('That café');
   const id = reviewIdOf(userId, shopId);
-  const before = await findReview(trx, id);
-  return { id, shopId, before, replayed: await isReplay(trx, userId, key) };
+  return { id, shopId, before: await findReview(trx, id) };
 }
 
 async function inheritedStatus(trx, id) {
@@ -79,10 +66,10 @@ async function inheritedStatus(trx, id) {
 
 /** Writes or replaces the user's review of a shop. `input` is a parsed `reviewInput`. */
 export async function saveReview(trx, { input, now, ...write }) {
-  const { id, shopId, before, replayed } = await beginWrite(trx, write);
+  const { id, shopId, before } = await beginWrite(trx, write);
   const { createdAt, ...fields } = input;
   const content = { ...fields, cupping: withCuppingTotal(fields.cupping) };
-  if (replayed || isDeepStrictEqual(before, { ...before, ...content })) {
+  if (isDeepStrictEqual(before, { ...before, ...content })) {
     return { id, changed: false };
   }
 
@@ -100,8 +87,8 @@ export async function saveReview(trx, { input, now, ...write }) {
 }
 
 export async function deleteReview(trx, write) {
-  const { id, shopId, before, replayed } = await beginWrite(trx, write);
-  if (replayed || !before) return { id, changed: false };
+  const { id, shopId, before } = await beginWrite(trx, write);
+  if (!before) return { id, changed: false };
   await replaceReview(trx, before, null);
   const remembered = { id, shopId, userId: write.userId, status: before.status };
   await trx.insertInto('deletedReviews').values(remembered).execute();

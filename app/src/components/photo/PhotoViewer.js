@@ -1,5 +1,6 @@
 import { useRef, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
+import { useSize } from '../../hooks/useSize';
 import { colors, space } from '../../theme';
 import { IconButton } from '../IconButton';
 import { Sheet } from '../Sheet';
@@ -9,13 +10,13 @@ import { Photo } from './Photo';
 /** Full-size photos to swipe through, each `{key, caption}`. Render it only while it is open. */
 export function PhotoViewer({ photos, startAt = 0, hasMore, onEndReached, onClose }) {
   const pager = useRef(null);
-  const [frame, setFrame] = useState(null);
+  const [frame, onLayout] = useSize();
   const [index, setIndex] = useState(startAt);
   const turnTo = (page) => pager.current.scrollToIndex({ index: page, animated: false });
 
   return (
     <Sheet title={`Photo ${index + 1}${hasMore ? '' : ` of ${photos.length}`}`} onClose={onClose}>
-      <View style={styles.stage} onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}>
+      <View style={styles.stage} onLayout={onLayout}>
         {frame && (
           <FlatList
             key={frame.width}

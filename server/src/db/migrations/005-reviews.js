@@ -34,14 +34,6 @@ export async function up(db) {
     .execute();
   await addIndex(db, 'deletedReviews', ['userId']);
 
-  // The Idempotency-Key of every review write that has been applied.
-  await db.schema
-    .createTable('reviewWrites')
-    .addColumn('userId', 'text', owner)
-    .addColumn('key', 'text', required)
-    .addPrimaryKeyConstraint('reviewWrites_key', ['userId', 'key'])
-    .execute();
-
   await db.schema
     .createTable('reviewTallies')
     .addColumn('shopId', 'text', (column) => shop(column).primaryKey())

@@ -1,0 +1,26 @@
+import { countOf } from '@coffee-guide/domain/common/text';
+import { FlavorPills } from '../../components/flavor/FlavorPills';
+import { TasteFit } from '../../components/flavor/TasteFit';
+import { Section } from '../../components/Section';
+import { useRemote } from '../../hooks/useRemote';
+import { CuppingFold } from './CuppingFold';
+import { useShopQuery } from './useShopContent';
+
+/** What reviewers taste here, and how that suits the reader. */
+export function InTheCup({ shopId }) {
+  const { data } = useRemote('/reviews/summary', useShopQuery(shopId));
+  if (!data || (data.topNotes.length === 0 && !data.meanCupping)) return null;
+  return (
+    <Section title="In the cup">
+      <FlavorPills notes={data.topNotes} />
+      <TasteFit noteIds={data.topNotes.map(({ id }) => id)} />
+      {data.meanCupping && (
+        <CuppingFold
+          cupping={data.meanCupping}
+          label={`Mean of ${countOf(data.cuppingCount, 'cupping')}`}
+          startsOpen
+        />
+      )}
+    </Section>
+  );
+}

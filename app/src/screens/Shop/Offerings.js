@@ -1,0 +1,94 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { client } from '../../client';
+import { Button } from '../../components/Button';
+import { Icon } from '../../components/Icon';
+import { IconButton } from '../../components/IconButton';
+import { confirm, toastError } from '../../components/Overlays';
+import { Section } from '../../components/Section';
+import { syncLabel, SyncNotice } from '../../components/SyncNotice';
+import { Text } from '../../components/Text';
+import { useUser } from '../../hooks/useUser';
+import { space } from '../../theme';
+import { agoText } from './words';
+
+const SHOWN_AT_FIRST = 4;
+
+async function remove({ id, text }) {
+  const agreed = await confirm({
+    title: 'Remove this offering?',
+    message: text,
+    confirmLabel: 'Remove',
+  });
+  if (agreed) await client.remove('offerings', id);
+}
+
+function Offering({ offering }) {
+  const navigation = useNavigation();
+  const { id, text, sync, userId } = offering;
+  const action =
+    userId === useUser().id
+      ? {
+          icon: 'delete-outline',
+          label: `Remove ${text}`,
+          onPress: () => remove(offering).catch(toastError),
+        }
+      : {
+          icon: 'outlined-flag',
+          label: `Report ${text}`,
+          onPress: () => navigation.navigate('Report', { targetType: 'offering', targetId: id }),
+        };
+  return (
+    <View>
+      <View style={styles.line}>
+        <Icon name="local-cafe" size={20} tone="primary" />
+        <View style={styles.words}>
+          <Text>{text}</Text>
+          <Text variant="caption" tone="muted">
+            {syncLabel(sync) ?? agoText(offering)}
+          </Text>
+        </View>
+        <IconButton size={20} tone="muted" {...action} />
+      </View>
+      {sync?.state !== 'waiting' && <SyncNotice sync={sync} />}
+    </View>
+  );
+}
+
+/** `known` is false while the server's offerings have not been read. */
+export function Offerings({ offerings, known, onAdd }) {
+  const [showAll, setShowAll] = useState(false);
+  const shown = showAll ? offerings : offerings.slice(0, SHOWN_AT_FIRST);
+  const add = (
+    <Button kind="text" icon="add" onPress={onAdd} style={styles.add}>
+      Add offering
+    </Button>
+  );
+  return (
+    <Section title="Serving now" action={add}>
+      {shown.map((offering) => (
+        <Offering key={offering.id} offering={offering} />
+      ))}
+      {offerings.length === 0 && (
+        <Text variant="small" tone="muted">
+          {known
+            ? 'Nothing listed lately. What is on the grinder today?'
+            : 'What is on the grinder today?'}
+        </Text>
+      )}
+      {shown.length < offerings.length && (
+        <Button
+          kind="text"
+          onPress={() => setShowAll(true)}
+        >{`Show all ${offerings.length}`}</Button>
+      )}
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  add: { marginRight: -space.md, marginVertical: -space.sm },
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.md, marginRight: -space.md },
+  words: { flex: 1 },
+});

@@ -1,0 +1,149 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { overallOf, photosOf } from '@coffee-guide/domain/reviews/shopView';
+import { RATED_ASPECTS } from '@coffee-guide/domain/shops/schema';
+import { Avatar } from '../../components/Avatar';
+import { FlavorPills } from '../../components/flavor/FlavorPills';
+import { IconButton } from '../../components/IconButton';
+import { Photo } from '../../components/photo/Photo';
+import { PhotoViewer } from '../../components/photo/PhotoViewer';
+import { Pill, Wrap } from '../../components/Pill';
+import { TRAIT_LOOKS } from '../../components/shops/traitLooks';
+import { Stars } from '../../components/Stars';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { useUser } from '../../hooks/useUser';
+import { colors, radius, space } from '../../theme';
+import { CuppingFold } from './CuppingFold';
+import { captioned } from './useShopContent';
+import { agoText, ASPECT_WORDS, authorOf } from './words';
+
+const FOLDED_LINES = 5;
+// More than the folded lines hold at the widest column.
+const FOLDED_CHARACTERS = 440;
+
+function FoldedText({ children: text }) {
+  const [open, setOpen] = useState(false);
+  const folded =
+    !open && (text.length > FOLDED_CHARACTERS || text.split('\n').length > FOLDED_LINES);
+  return (
+    <View>
+      <Text numberOfLines={folded ? FOLDED_LINES : undefined}>{text}</Text>
+      {folded && (
+        <Touchable onPress={() => setOpen(true)}>
+          <Text variant="small" weight="medium" tone="primary">
+            Read more
+          </Text>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+function Photos({ review }) {
+  const [viewing, setViewing] = useState(null);
+  const photos = captioned(photosOf(review), useUser().id);
+  return (
+    <View style={styles.photos}>
+      {photos.map(({ key, caption }, index) => (
+        <Touchable key={key} label={caption} onPress={() => setViewing(index)} style={styles.photo}>
+          <Photo photoKey={key} style={StyleSheet.absoluteFill} />
+        </Touchable>
+      ))}
+      {viewing !== null && (
+        <PhotoViewer photos={photos} startAt={viewing} onClose={() => setViewing(null)} />
+      )}
+    </View>
+  );
+}
+
+/** The review's one rating and its date, for under a name. */
+export function Byline({ review }) {
+  const edited = review.updatedAt > review.createdAt;
+  return (
+    <Wrap>
+      <Stars value={overallOf(review)} size={14} />
+      <Text variant="caption" tone="muted">
+        {edited ? `${agoText(review)} · edited` : agoText(review)}
+      </Text>
+    </Wrap>
+  );
+}
+
+export function ReviewBody({ review }) {
+  return (
+    <View style={styles.body}>
+      <Text variant="small" tone="muted">
+        {RATED_ASPECTS.map((aspect) => `${ASPECT_WORDS[aspect].label} ${review[aspect]}`).join(
+          ' · ',
+        )}
+      </Text>
+      {review.text ? <FoldedText>{review.text}</FoldedText> : null}
+      {review.photoKeys.length > 0 && <Photos review={review} />}
+      {review.traits.length > 0 && (
+        <Wrap>
+          {review.traits.map((trait) => (
+            <Pill key={trait} icon={TRAIT_LOOKS[trait].icon} color={colors.line}>
+              {TRAIT_LOOKS[trait].label}
+            </Pill>
+          ))}
+        </Wrap>
+      )}
+      <FlavorPills notes={review.flavorNotes} />
+      {review.cupping && <CuppingFold label="Cupping" cupping={review.cupping} />}
+    </View>
+  );
+}
+
+/** Somebody else's review. */
+export const ReviewCard = memo(function ReviewCard({ review }) {
+  const navigation = useNavigation();
+  const author = authorOf(review);
+  return (
+    <View role="article" style={styles.card}>
+      <View style={styles.head}>
+        <Touchable
+          role="link"
+          onPress={() => navigation.navigate('UserProfile', { userId: review.userId })}
+          style={styles.author}
+        >
+          <Avatar name={author} size={40} />
+          <View style={styles.name}>
+            <Text weight="medium" numberOfLines={1}>
+              {author}
+            </Text>
+            <Byline review={review} />
+          </View>
+        </Touchable>
+        <IconButton
+          icon="outlined-flag"
+          size={20}
+          tone="muted"
+          label={`Report the review by ${author}`}
+          onPress={() =>
+            navigation.navigate('Report', { targetType: 'review', targetId: review.id })
+          }
+        />
+      </View>
+      <ReviewBody review={review} />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: {
+    gap: space.xs,
+    marginHorizontal: space.xl,
+    paddingTop: space.md,
+    paddingBottom: space.lg,
+    borderTopWidth: 1,
+    borderTopColor: colors.line,
+  },
+  head: { flexDirection: 'row', alignItems: 'center', marginRight: -space.md },
+  author: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md },
+  name: { flex: 1 },
+  body: { gap: space.sm },
+  photos: { flexDirection: 'row', gap: 6 },
+  photo: { flex: 1, maxWidth: 96, aspectRatio: 1, overflow: 'hidden', borderRadius: radius.sm },
+});

@@ -1,0 +1,143 @@
+import { StyleSheet, View } from 'react-native';
+import { STARTING_CUPPING } from '@coffee-guide/domain/flavor/cuppingGuide';
+import {
+  MAX_REVIEW_PHOTOS,
+  MAX_REVIEW_TEXT,
+  RATED_ASPECTS,
+  TRAITS,
+} from '@coffee-guide/domain/shops/schema';
+import { Chip } from '../../components/Chip';
+import { Field } from '../../components/Field';
+import { CuppingField } from '../../components/flavor/CuppingField';
+import { FlavorNotesField } from '../../components/flavor/FlavorNotesField';
+import { Notice } from '../../components/Notice';
+import { PhotoField } from '../../components/photo/PhotoField';
+import { Wrap } from '../../components/Pill';
+import { TRAIT_LOOKS } from '../../components/shops/traitLooks';
+import { StarInput } from '../../components/Stars';
+import { SwitchRow } from '../../components/SwitchRow';
+import { Text } from '../../components/Text';
+import { TextField } from '../../components/TextField';
+import { colors, radius, space } from '../../theme';
+import { ASPECT_WORDS, STAR_WORDS } from './words';
+
+function Aspect({ aspect, value, error, onChange }) {
+  const { label, asks } = ASPECT_WORDS[aspect];
+  return (
+    <View>
+      <View style={styles.aspectHead}>
+        <Text variant="label">{label}</Text>
+        <Text
+          variant="small"
+          tone={value ? 'primary' : 'muted'}
+          weight={value ? 'medium' : 'regular'}
+          style={styles.verdict}
+        >
+          {STAR_WORDS[value] ?? asks}
+        </Text>
+      </View>
+      <StarInput label={label} value={value} onChange={onChange} style={styles.stars} />
+      {error ? (
+        <Text role="alert" variant="small" tone="error">
+          {error}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+function Traits({ value, onChange }) {
+  const toggled = (trait) => TRAITS.filter((each) => value.includes(each) !== (each === trait));
+  return (
+    <Field label="Good for">
+      <Wrap style={styles.chips}>
+        {TRAITS.map((trait) => {
+          const { label, icon, color } = TRAIT_LOOKS[trait];
+          const selected = value.includes(trait);
+          return (
+            <Chip
+              key={trait}
+              icon={icon}
+              selected={selected}
+              color={selected ? color : undefined}
+              onPress={() => onChange(toggled(trait))}
+            >
+              {label}
+            </Chip>
+          );
+        })}
+      </Wrap>
+    </Field>
+  );
+}
+
+function Cupping({ value, onChange }) {
+  return (
+    <Field label="Cupping">
+      <CuppingField value={value ?? STARTING_CUPPING} onChange={onChange} />
+      {value ? (
+        <Notice actions={[{ label: 'Clear', onPress: () => onChange(null) }]}>
+          These scores are saved with your review.
+        </Notice>
+      ) : (
+        <Notice>No scores are saved until you move a slider.</Notice>
+      )}
+    </Field>
+  );
+}
+
+/** `errors` maps a field of the `draft` to its message. `onChange` gets the fields that changed. */
+export function ReviewFields({ draft, errors, onChange }) {
+  const bind = (name) => ({
+    value: draft[name],
+    error: errors[name],
+    onChange: (value) => onChange({ [name]: value }),
+  });
+  return (
+    <>
+      <View style={styles.aspects}>
+        {RATED_ASPECTS.map((aspect) => (
+          <Aspect key={aspect} aspect={aspect} {...bind(aspect)} />
+        ))}
+      </View>
+      <Traits {...bind('traits')} />
+      <TextField
+        label="Your review"
+        placeholder="What did you order, and how was it?"
+        multiline
+        counter={MAX_REVIEW_TEXT}
+        {...bind('text')}
+      />
+      <PhotoField
+        label={`Photos (up to ${MAX_REVIEW_PHOTOS})`}
+        max={MAX_REVIEW_PHOTOS}
+        {...bind('photoKeys')}
+      />
+      <SwitchRow
+        label="Advanced mode"
+        hint="Name flavors on the wheel and score the cup."
+        {...bind('advanced')}
+      />
+      {draft.advanced && (
+        <>
+          <FlavorNotesField {...bind('flavorNotes')} />
+          <Cupping {...bind('cupping')} />
+        </>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  aspects: {
+    gap: space.md,
+    padding: space.lg,
+    paddingBottom: space.sm,
+    borderRadius: radius.lg,
+    backgroundColor: colors.surface,
+  },
+  aspectHead: { flexDirection: 'row', alignItems: 'baseline', gap: space.md },
+  verdict: { flex: 1, textAlign: 'right' },
+  stars: { maxWidth: 360, justifyContent: 'space-between', marginHorizontal: -space.xs },
+  chips: { rowGap: 0 },
+});

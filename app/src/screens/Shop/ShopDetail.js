@@ -1,0 +1,150 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { withFirstReview } from '@coffee-guide/domain/reviews/shopView';
+import { client } from '../../client';
+import { ActionBar } from '../../components/ActionBar';
+import { Button } from '../../components/Button';
+import { IconButton } from '../../components/IconButton';
+import { List } from '../../components/List';
+import { Notice } from '../../components/Notice';
+import { toast, toastError } from '../../components/Overlays';
+import { Screen } from '../../components/Screen';
+import { Section } from '../../components/Section';
+import { MapCredit } from '../../components/shops/MapCredit';
+import { SyncNotice } from '../../components/SyncNotice';
+import { Text } from '../../components/Text';
+import { shareLink } from '../../device/share';
+import { useOfferings } from '../../hooks/useOfferings';
+import { useRemote } from '../../hooks/useRemote';
+import { useShop } from '../../hooks/useShop';
+import { space } from '../../theme';
+import { Cover, COVER_HEIGHT } from './Cover';
+import { InTheCup } from './InTheCup';
+import { NoShop } from './NoShop';
+import { Offerings } from './Offerings';
+import { OwnReview } from './OwnReview';
+import { Ratings } from './Ratings';
+import { ReportChooser } from './ReportChooser';
+import { ReviewCard } from './ReviewCard';
+import { useGallery, useReviewDraft, useShopQuery, useShopReviews } from './useShopContent';
+import { Whereabouts } from './Whereabouts';
+
+const OFFERINGS_READ = 100;
+const NAME_BOTTOM = COVER_HEIGHT + 44;
+
+async function share({ id, name, address }) {
+  const text = [name, address].filter(Boolean).join(', ');
+  if (await shareLink({ title: name, text, path: `/cafes/${id}` })) toast('Link copied');
+}
+
+const refresh = () =>
+  Promise.all([client.refresh('/shops/', '/reviews', '/offerings'), client.sync()]);
+
+function NoReviews({ hasOwn }) {
+  return (
+    <Text variant="small" tone="muted" style={styles.gutters}>
+      {hasOwn
+        ? 'Yours is the only one so far.'
+        : 'No reviews yet. Been here? Rating it takes three taps.'}
+    </Text>
+  );
+}
+
+// Reads the draft by itself, so that typing in the editor does not render the page beneath.
+function ReviewButton({ shopId, hasOwn, onPress }) {
+  const [draft] = useReviewDraft(shopId);
+  const words = hasOwn ? 'Edit your review' : 'Write review';
+  return (
+    <Button kind={hasOwn && !draft ? 'tonal' : 'primary'} icon="rate-review" onPress={onPress}>
+      {draft ? 'Continue your draft' : words}
+    </Button>
+  );
+}
+
+function ShopPage({ shopId, shop, fromCache, navigation }) {
+  const { own, others } = useShopReviews(shopId);
+  const gallery = useGallery(shopId);
+  const served = useRemote('/offerings', useShopQuery(shopId, { limit: OFFERINGS_READ }));
+  const offerings = useOfferings(served.data?.items)(shop.id);
+  const [pastName, setPastName] = useState(false);
+  const [reporting, setReporting] = useState(false);
+  const open = (route) => () => navigation.navigate(route, { shopId });
+  const { items, loading, loadingMore, error, loadMore } = others;
+
+  const actions = (
+    <>
+      <IconButton icon="share" label="Share" onPress={() => share(shop).catch(toastError)} />
+      <IconButton icon="outlined-flag" label="Report" onPress={() => setReporting(true)} />
+    </>
+  );
+
+  const overview = (
+    <>
+      <Cover shop={shop} gallery={gallery} onShowAll={open('ShopPhotos')} />
+      <Section style={styles.intro}>
+        <Text role="heading" variant="title">
+          {shop.name}
+        </Text>
+        <SyncNotice sync={shop.sync} />
+        <Whereabouts shop={shop} />
+      </Section>
+      <Ratings shop={withFirstReview(shop, own?.sync && own)} />
+      {own && <OwnReview shopId={shopId} review={own} onEdit={open('ReviewEditor')} />}
+      <Offerings
+        offerings={offerings}
+        known={Boolean(served.data)}
+        onAdd={open('OfferingEditor')}
+      />
+      <InTheCup shopId={shopId} />
+      <Section title="Reviews" flush style={styles.reviewsTitle} />
+    </>
+  );
+
+  return (
+    <Screen title={pastName ? shop.name : undefined} actions={actions}>
+      {fromCache && (
+        <Notice banner icon="cloud-off" style={styles.banner}>
+          Offline. Showing what this device has saved.
+        </Notice>
+      )}
+      <List
+        {...{ items, loading, loadingMore, error, loadMore, refresh }}
+        header={overview}
+        empty={<NoReviews hasOwn={Boolean(own)} />}
+        footer={shop.sourceId && <MapCredit style={styles.credit} />}
+        renderRow={(review) => <ReviewCard key={review.id} review={review} />}
+        onScroll={({ nativeEvent }) => setPastName(nativeEvent.contentOffset.y > NAME_BOTTOM)}
+      />
+      <ActionBar>
+        <ReviewButton shopId={shopId} hasOwn={Boolean(own)} onPress={open('ReviewEditor')} />
+      </ActionBar>
+      {reporting && (
+        <ReportChooser
+          shop={shop}
+          offerings={offerings}
+          reviews={others}
+          onClose={() => setReporting(false)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+export function ShopDetail({
+  navigation,
+  route: {
+    params: { shopId },
+  },
+}) {
+  const { data: shop, error, fromCache, refresh: retry } = useShop(shopId);
+  if (shop) return <ShopPage key={shopId} {...{ shopId, shop, fromCache, navigation }} />;
+  return <NoShop title="Café" error={error} onRetry={retry} />;
+}
+
+const styles = StyleSheet.create({
+  banner: { marginBottom: space.sm },
+  intro: { paddingTop: space.lg, paddingBottom: 0 },
+  reviewsTitle: { paddingBottom: 0 },
+  gutters: { paddingHorizontal: space.xl },
+  credit: { marginHorizontal: space.xl, marginTop: space.md },
+});

@@ -1,0 +1,55 @@
+import { StyleSheet, View } from 'react-native';
+import { metresBetween } from '@coffee-guide/domain/common/geo';
+import { distanceText, walkText } from '@coffee-guide/domain/shops/distance';
+import { Icon } from '../../components/Icon';
+import { toastError } from '../../components/Overlays';
+import { OpeningHours } from '../../components/shops/OpeningHours';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { openInMaps } from '../../device/mapsApp';
+import { usePosition } from '../../hooks/usePosition';
+import { space } from '../../theme';
+
+const AMENITY_WORDS = { outdoorSeating: 'Outdoor seats', wifi: 'Wi-Fi' };
+
+/** When and where: the hours, the address with the way there, and what the map knows of the place. */
+export function Whereabouts({ shop }) {
+  const { position } = usePosition({ enabled: false });
+  const metres = position && metresBetween(position, shop);
+  const way = position ? [distanceText(metres), walkText(metres)].filter(Boolean).join(' · ') : '';
+  return (
+    <View>
+      <OpeningHours shop={shop} />
+      <Touchable
+        role="link"
+        label={['Open in maps', shop.address, way].filter(Boolean).join(', ')}
+        onPress={() => openInMaps(shop).catch(toastError)}
+        style={styles.line}
+      >
+        <Icon name="place" size={20} tone="muted" />
+        <View style={styles.words}>
+          <Text>{shop.address || 'Open in maps'}</Text>
+          {way ? (
+            <Text variant="caption" tone="muted">
+              {way}
+            </Text>
+          ) : null}
+        </View>
+        <Icon name="directions" tone="primary" />
+      </Touchable>
+      {shop.amenities.length > 0 && (
+        <View style={styles.line}>
+          <Icon name={shop.amenities.includes('wifi') ? 'wifi' : 'deck'} size={20} tone="muted" />
+          <Text style={styles.words}>
+            {shop.amenities.map((name) => AMENITY_WORDS[name]).join(' · ')}
+          </Text>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { minHeight: 44, flexDirection: 'row', alignItems: 'center', gap: space.md },
+  words: { flex: 1 },
+});

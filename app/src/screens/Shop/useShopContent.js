@@ -1,0 +1,54 @@
+import { useEffect, useMemo } from 'react';
+import { reviewDraft } from '@coffee-guide/domain/reviews/draft';
+import { withOwnPhotos } from '@coffee-guide/domain/reviews/shopView';
+import { client } from '../../client';
+import { useLocal } from '../../hooks/useLocal';
+import { usePaged } from '../../hooks/usePaged';
+import { useRow } from '../../hooks/useRow';
+import { useUser } from '../../hooks/useUser';
+import { agoText, authorOf } from './words';
+
+export const useReviewDraft = (shopId) => useLocal(`reviewDraft/${shopId}`, reviewDraft, null);
+
+/** The read options for something of a shop's. The server has nothing on one that is still unsent. */
+export const useShopQuery = (shopId, params) => ({
+  params: { shopId, ...params },
+  enabled: !useRow('shops', shopId),
+});
+
+/** The user's `own` review, and everyone else's as a paged list. */
+export function useShopReviews(shopId) {
+  const userId = useUser().id;
+  const own = useRow('reviews', shopId);
+  const page = usePaged('/reviews', useShopQuery(shopId));
+  const items = useMemo(
+    () => page.items.filter((review) => review.userId !== userId),
+    [page.items, userId],
+  );
+
+  // The list may be the first to show a review written or edited on another device.
+  const listedAt = page.items.find((review) => review.userId === userId)?.updatedAt;
+  const isBehind = listedAt > (own?.updatedAt ?? '');
+  useEffect(() => {
+    if (isBehind) client.sync();
+  }, [isBehind]);
+
+  return { own, others: { ...page, items } };
+}
+
+export const captioned = (photos, userId) =>
+  photos.map((photo) => ({
+    key: photo.key,
+    caption: `Photo by ${photo.userId === userId ? 'you' : authorOf(photo)} · ${agoText(photo)}`,
+  }));
+
+export function useGallery(shopId) {
+  const userId = useUser().id;
+  const own = useRow('reviews', shopId);
+  const page = usePaged('/reviews/photos', useShopQuery(shopId));
+  const items = useMemo(
+    () => captioned(withOwnPhotos(page.items, userId, own), userId),
+    [page.items, userId, own],
+  );
+  return { ...page, items };
+}

@@ -1,0 +1,13 @@
+import { whenLabel } from '@coffee-guide/domain/common/days';
+
+export const ASPECT_WORDS = {
+  vibe: { label: 'Vibe', asks: 'The room, the seats, the mood' },
+  quality: { label: 'Quality', asks: 'What was in the cup' },
+  service: { label: 'Service', asks: 'The welcome and the wait' },
+};
+
+export const STAR_WORDS = { 1: 'Poor', 2: 'Fair', 3: 'Good', 4: 'Very good', 5: 'Outstanding' };
+
+export const authorOf = ({ authorName }) => authorName ?? 'A member';
+
+export const agoText = ({ createdAt }) => whenLabel(createdAt, new Date());
