@@ -99,7 +99,7 @@ test('the shelf sorts, searches and files finished bags, and a bag shows what is
     return boxes.sort(([a], [b]) => a - b)[0]?.[1];
   };
   await expect.poll(topRow).toContain('Roasted 30 days ago · 4 brews · 190 g left');
-  await expect(shown(page, /days since roast/)).toHaveText(['31 days since roast']);
+  await expect(shown(page, /days old/)).toHaveText(['31 days old']);
   await button(page, 'Sort').click();
   await page.getByRole('radio', { name: 'Oldest roast' }).click();
   await expect.poll(topRow).toContain('A very long name');

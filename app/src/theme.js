@@ -37,6 +37,14 @@ export const tagColors = {
   grey: '#CED4DA',
 };
 
+const TAG_PALETTE = Object.values(tagColors);
+
+/** The same colour for the same name, every time. */
+export const tagColorOf = (name) =>
+  TAG_PALETTE[
+    [...name].reduce((sum, letter) => sum + letter.codePointAt(0), 0) % TAG_PALETTE.length
+  ];
+
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
 export const radius = { sm: 8, md: 12, lg: 16, round: 999 };
 export const TOUCH_SIZE = 44;

@@ -1,6 +1,8 @@
+import { use } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, space } from '../theme';
 import { Icon } from './Icon';
+import { InSection } from './Section';
 import { Stars } from './Stars';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -26,12 +28,13 @@ export function Row({
   label,
   children,
 }) {
+  const wideGutters = use(InSection) || !leading;
   const Body = onPress ? Touchable : View;
   return (
     <View style={[styles.row, tinted && styles.tinted]}>
       <Body
         {...(onPress && { onPress, label })}
-        style={[styles.body, !leading && styles.textGutters]}
+        style={[styles.body, wideGutters && styles.wideGutters]}
       >
         {leading ?? (icon && <Icon name={icon} tone="primary" />)}
         <View style={styles.words}>
@@ -78,7 +81,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
     paddingHorizontal: space.lg,
   },
-  textGutters: { paddingHorizontal: space.xl },
+  wideGutters: { paddingHorizontal: space.xl },
   words: { flex: 1, gap: 2 },
   marks: {
     alignSelf: 'stretch',

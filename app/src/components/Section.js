@@ -1,6 +1,10 @@
+import { createContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../theme';
 import { Text } from './Text';
+
+/** Tells Rows to line up with the section's label. */
+export const InSection = createContext(false);
 
 /** A block with 24 gutters under a bold label. `flush` lets Rows run edge to edge. */
 export function Section({ title, action, flush, style, children }) {
@@ -14,7 +18,9 @@ export function Section({ title, action, flush, style, children }) {
           {action}
         </View>
       ) : null}
-      <View style={!flush && [styles.gutters, styles.content]}>{children}</View>
+      <View style={!flush && [styles.gutters, styles.content]}>
+        <InSection value>{children}</InSection>
+      </View>
     </View>
   );
 }

@@ -7,7 +7,7 @@ export function AgeBadge({ bag, today }) {
   if (bag.status !== 'active' || !showsAgeBadge(bag, today)) return null;
   return (
     <Pill icon="schedule" color={colors.warningFill} tone="warning">
-      {daysSinceRoast(bag, today)} days since roast
+      {daysSinceRoast(bag, today)} days old
     </Pill>
   );
 }
