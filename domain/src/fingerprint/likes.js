@@ -1,17 +1,39 @@
 import { fold } from '../common/text.js';
 import { categoryOf } from '../flavor/wheel.js';
 import { countriesIn } from '../vocabulary/countries.js';
+import { BASE_PROCESSES, FERMENTATIONS } from '../vocabulary/processes.js';
+import { keyOf, phrasesOf, termsByMeaning, wordsOf } from '../vocabulary/terms.js';
 import { MIN_CUPS, ratingsBy } from './ratings.js';
 
-const titleCase = (text) => text.replace(/(^|\s)\p{L}/gu, (start) => start.toUpperCase());
+const LONGEST_PROCESS_WORDS = 2;
 
-/** "Guji, ethiopia" and "Äthiopien" are one origin. Text that names no country stands for itself. */
+/** Text that the vocabulary lacks stands for itself, whatever its case and accents. */
+const asTyped = (text) =>
+  [fold(text).replace(/(^|\s)\p{L}/gu, (start) => start.toUpperCase())].filter(Boolean);
+
+/** "Guji, ethiopia" and "Äthiopien" are one origin. A blend counts for each of its countries. */
 function originsOf({ origin }) {
   const countries = countriesIn(origin);
-  return countries.length ? countries : [titleCase(fold(origin))].filter(Boolean);
+  return countries.length ? countries : asTyped(origin);
 }
 
-const processesOf = ({ process }) => [titleCase(fold(process))].filter(Boolean);
+const PROCESS_BY_KEY = new Map(
+  termsByMeaning({ ...BASE_PROCESSES, ...FERMENTATIONS }).map(([term, name]) => [
+    keyOf(term),
+    name,
+  ]),
+);
+
+/** "Fully washed" and "gewaschen" are one process. "Anaerobic natural" counts for two. */
+function processesOf({ process }) {
+  const words = wordsOf(process);
+  const found = [];
+  for (const phrase of phrasesOf(words, LONGEST_PROCESS_WORDS)) {
+    const isWithin = ({ start, size }) => phrase.start >= start && phrase.start < start + size;
+    if (PROCESS_BY_KEY.has(phrase.key) && !found.some(isWithin)) found.push(phrase);
+  }
+  return found.length ? found.map(({ key }) => PROCESS_BY_KEY.get(key)) : asTyped(process);
+}
 
 export const originCount = (bags) => new Set(bags.flatMap(originsOf)).size;
 
