@@ -1,8 +1,6 @@
 import { radians } from '../common/geo.js';
 
 const METRES_PER_DEGREE = 111_195;
-const WALKING_M_PER_MINUTE = 80;
-const LONGEST_WALK_M = 3000;
 
 /** "40 m", "1.2 km", "35 km": no finer than a phone's position can tell. */
 export function distanceText(metres) {
@@ -11,12 +9,6 @@ export function distanceText(metres) {
   const km = metres < 10_000 ? Math.round(metres / 100) / 10 : Math.round(metres / 1000);
   return `${km} km`;
 }
-
-/** "6 min walk", as the crow flies. Null where nobody would walk. */
-export const walkText = (metres) =>
-  metres > LONGEST_WALK_M
-    ? null
-    : `${Math.max(1, Math.round(metres / WALKING_M_PER_MINUTE))} min walk`;
 
 /** Brings a longitude, or a difference of two, into −180 to 180. */
 export const wrapLongitude = (lng) => lng - 360 * Math.round(lng / 360);

@@ -1,3 +1,4 @@
+import { constants as zlib } from 'node:zlib';
 import * as z from 'zod';
 import { uuid } from '@coffee-guide/domain/common/fields';
 import { shopInput } from '@coffee-guide/domain/shops/schema';
@@ -9,6 +10,12 @@ import { addShop, findShop, presentShop } from './store.js';
 
 const params = z.object({ id: uuid });
 
+// A city centre is some 250 kB. The usual levels would cost ten times what the query does.
+const compress = {
+  zlibOptions: { level: 1 },
+  brotliOptions: { params: { [zlib.BROTLI_PARAM_QUALITY]: 1 } },
+};
+
 export default async function shopRoutes(app) {
   const shopsAround = openNearby(app.db);
 
@@ -19,7 +26,7 @@ export default async function shopRoutes(app) {
 
   app.get(
     '/shops',
-    { schema: { querystring: nearbyQuery, response: { 200: nearbyShops } } },
+    { compress, schema: { querystring: nearbyQuery, response: { 200: nearbyShops } } },
     async ({ query }, reply) => {
       const json = await shopsAround(query, query.radius, +app.now());
       return reply.type('application/json; charset=utf-8').send(json);

@@ -1,0 +1,307 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { existsSync } from 'node:fs';
+import { writeFile } from 'node:fs/promises';
+import { createServer } from 'node:http';
+import path from 'node:path';
+import { test } from 'node:test';
+import { fileURLToPath } from 'node:url';
+import fc from 'fast-check';
+import { summaryText } from '../src/shops/import/command.js';
+import { fromFeature } from '../src/shops/import/geojson.js';
+import { importShops } from '../src/shops/import/importShops.js';
+import { splitJson } from '../src/shops/import/splitJson.js';
+import { startServer } from './support/index.js';
+import { osmPbf } from './support/osmPbf.js';
+import { BERLIN } from './support/shops.js';
+
+const REAL_FILES = fileURLToPath(new URL('../../../shared/data/osm', import.meta.url));
+
+const cafe = (name, more) => ({ amenity: 'cafe', ...(name && { name }), ...more });
+const node = (id, lat, lon, tags) => ({ type: 'node', id, lat, lon, tags });
+const overpass = (elements, more) => JSON.stringify({ elements, ...more });
+const point = (lng, lat) => ({ type: 'Point', coordinates: [lng, lat] });
+const feature = (id, properties, geometry) => ({ type: 'Feature', id, properties, geometry });
+const collection = (features) => JSON.stringify({ type: 'FeatureCollection', features });
+
+const CORNER_TAGS = cafe('Café "Ecke" & Co', {
+  'addr:street': 'Torstraße',
+  'addr:housenumber': '7',
+  'addr:postcode': '10119',
+  'addr:city': 'Berlin',
+  opening_hours: 'Mo-Fr 08:00-18:00',
+  outdoor_seating: 'terrace',
+  internet_access: 'wlan',
+});
+const ELEMENTS = [
+  node(1, 52.52, 13.405, CORNER_TAGS),
+  node(2, 52.5, 13.4, cafe()),
+  node(3, 52.5, 13.4, { amenity: 'pub', name: 'Not coffee' }),
+  node(4, 52.51, 13.41),
+  node(5, 52.512, 13.41),
+  node(6, 52.512, 13.414),
+  { type: 'way', id: 1, nodes: [4, 5, 6, 4], tags: { shop: 'coffee', name: 'Pavilion' } },
+  { type: 'way', id: 2, nodes: [5, 6] },
+  { type: 'way', id: 3, nodes: [98, 99], tags: cafe('Cut off at the border') },
+  {
+    type: 'relation',
+    id: 1,
+    members: [{ type: 'way', ref: 2, role: 'outer' }],
+    tags: cafe('Courtyard'),
+  },
+];
+const bare = { address: '', hours: null, amenities: '[]' };
+const EXPECTED = [
+  {
+    sourceId: 'node/1',
+    name: 'Café "Ecke" & Co',
+    ...BERLIN,
+    address: 'Torstraße 7, 10119 Berlin',
+    hours: 'Mo-Fr 08:00-18:00',
+    amenities: '["outdoorSeating","wifi"]',
+  },
+  { sourceId: 'relation/1', name: 'Courtyard', lat: 52.512, lng: 13.412, ...bare },
+  { sourceId: 'way/1', name: 'Pavilion', lat: 52.511, lng: 13.412, ...bare },
+];
+
+function osmXml(elements) {
+  const escaped = (text) => text.replaceAll('&', '&amp;').replaceAll('"', '&quot;');
+  const lines = elements.flatMap(({ type, id, lat, lon, nodes = [], members = [], tags = {} }) => [
+    `<${type} id="${id}"${lat ? ` lat="${lat}" lon="${lon}"` : ''}>`,
+    ...nodes.map((ref) => `<nd ref="${ref}"/>`),
+    ...members.map(({ ref }) => `<member type="way" ref="${ref}"/>`),
+    ...Object.entries(tags).map(([k, v]) => `<tag k="${k}" v="${escaped(v)}"/>`),
+    `</${type}>`,
+  ]);
+  return `<?xml version="1.0"?>\n<osm><bounds minlat="1" minlon="1" maxlat="2" maxlon="2"/>${lines.join('\n')}</osm>`;
+}
+
+const ring = [
+  [13.41, 52.51],
+  [13.41, 52.512],
+  [13.414, 52.512],
+  [13.41, 52.51],
+];
+const FEATURES = [
+  feature('node/1', { ...CORNER_TAGS, shop: null }, point(13.405, 52.52)),
+  feature('node/2', cafe(null, { name: null }), point(13.4, 52.5)),
+  feature('node/3', { amenity: 'pub' }, point(13.4, 52.5)),
+  feature('node/4', null, point(13.41, 52.51)),
+  feature(
+    'way/1',
+    { tags: { shop: 'coffee', name: 'Pavilion' }, name: null },
+    { type: 'Polygon', coordinates: [ring] },
+  ),
+  feature('way/3', cafe('Cut off at the border'), null),
+  feature(
+    'relation/1',
+    { other_tags: '"amenity"=>"cafe"', name: 'Courtyard' },
+    { type: 'MultiPolygon', coordinates: [[ring.slice(1, 3)]] },
+  ),
+];
+
+async function setUp(t) {
+  const server = await startServer({ t });
+  const file = path.join(server.app.config.dataDir, 'export');
+  return {
+    server,
+    file,
+    load: async (content) => importShops(server.db, (await writeFile(file, content)) ?? file),
+    stored: (columns = Object.keys(EXPECTED[0])) =>
+      server.db.selectFrom('shops').select(columns).orderBy('sourceId').execute(),
+  };
+}
+
+for (const [format, content] of Object.entries({
+  '.osm.pbf': osmPbf(ELEMENTS),
+  'OSM XML': osmXml(ELEMENTS),
+  'Overpass JSON': overpass(ELEMENTS),
+  GeoJSON: collection(FEATURES),
+  'GeoJSON saved on Windows': `\uFEFF${JSON.stringify({ features: FEATURES }, null, 2).replaceAll('\n', '\r\n')}`,
+  'a GeoJSON sequence': FEATURES.map((each) => `\x1e${JSON.stringify(each)}\n`).join(''),
+})) {
+  test(`${format} gives the named cafés, with ways and relations at their centre`, async (t) => {
+    const { load, stored } = await setUp(t);
+    const { added, nameless, notCafes, unplaced } = await load(content);
+    assert.deepEqual(await stored(), EXPECTED);
+    assert.deepEqual([added, nameless, notCafes, unplaced], [3, 1, 1, 1]);
+  });
+}
+
+test('takes Overpass’s centres, boxes and inline geometry', async (t) => {
+  const { load, stored } = await setUp(t);
+  const way = (id, shape) => ({ type: 'way', id, tags: cafe('Outline'), ...shape });
+  await load(
+    overpass([
+      way(1, { center: { lat: 1, lon: 2 } }),
+      way(2, { bounds: { minlat: 0, maxlat: 2, minlon: 1, maxlon: 3 } }),
+      way(3, { geometry: [{ lat: 0, lon: 1 }, null, { lat: 2, lon: 3 }] }),
+      node(1, null, null, cafe('Nowhere')),
+    ]),
+  );
+  await load(
+    '<osm><way id="4"><center lat="1" lon="2"/><tag k="amenity" v="cafe"/><tag k="name" v="A"/></way></osm>',
+  );
+  assert.deepEqual(await stored(['lat', 'lng']), Array(4).fill({ lat: 1, lng: 2 }));
+});
+
+test('finds the id where each tool puts it, and takes no row number for one', () => {
+  const area = { type: 'Polygon', coordinates: [ring] };
+  for (const [expected, id, properties, geometry = point(1, 1)] of [
+    ['node/7', undefined, { '@id': 'node/7' }],
+    ['way/7', 0, { id: 'way/7' }],
+    ['way/7', undefined, { type: 'way', id: 7, tags: {} }],
+    ['node/7', 'n7', {}],
+    ['way/7', 'a14', {}, area],
+    ['relation/7', 'a15', {}, area],
+    ['way/7', undefined, { '@type': 'way', '@id': 7 }],
+    ['node/7', 3, { osm_id: '7' }],
+    ['way/7', undefined, { osm_id: null, osm_way_id: '7' }, area],
+    ['relation/7', undefined, { osm_id: '7', osm_way_id: null }, area],
+    ['relation/7', undefined, { osm_id: -7 }, area],
+    ['way/7', undefined, { full_id: 'w7', osm_id: '7', osm_type: 'way' }],
+    ['way/7', '3', { element_type: 'way', osmid: 7 }],
+    ['node/30012754', 30012754, {}],
+    ['node/undefined', '3', {}],
+  ]) {
+    const found = fromFeature(feature(id, properties, geometry));
+    assert.equal(`${found.type}/${found.id}`, expected, JSON.stringify([id, properties]));
+  }
+});
+
+test('a file without ids can be imported twice', async (t) => {
+  const { load } = await setUp(t);
+  const content = collection([0, 1].map((row) => feature(row, cafe(`Café ${row}`), point(1, 1))));
+  await load(content);
+  const { cafes, unchanged, withoutId } = await load(content);
+  assert.deepEqual([cafes, unchanged, withoutId], [2, 2, 2]);
+});
+
+test('importing again updates by source id, keeps reviews, and adopts a member’s shop', async (t) => {
+  const { server, load, stored } = await setUp(t);
+  const ann = await server.signIn();
+  await load(
+    overpass([node(1, 52.52, 13.405, cafe('Old name')), node(2, 52.52, 13.41, cafe('Same'))]),
+  );
+  const [{ id }] = await stored(['id']);
+  const mine = randomUUID();
+  await ann.put(`/shops/${mine}`, { name: 'cafe neu', lat: 52.53, lng: 13.4 });
+  for (const shopId of [id, mine])
+    await ann.put(`/reviews/by-shop/${shopId}`, { vibe: 5, quality: 4, service: 3 });
+
+  const summary = await load(
+    overpass([
+      node(1, 52.521, 13.405, cafe('New name')),
+      node(2, 52.52, 13.41, cafe('Same')),
+      node(3, 52.5301, 13.4, cafe('Café Neu')),
+      node(4, 52.5302, 13.4, cafe('Café Neu')),
+      node(5, 52.5, 13.4, cafe()),
+    ]),
+  );
+  const listed = (await ann.get('/shops', BERLIN)).body.items;
+  const factsOf = (shopId) =>
+    listed
+      .filter((shop) => shop.id === shopId)
+      .flatMap((shop) => [shop.sourceId, shop.name, shop.reviewCount, shop.avgVibe]);
+  assert.deepEqual(factsOf(id), ['node/1', 'New name', 1, 5]);
+  assert.deepEqual(factsOf(mine), ['node/3', 'Café Neu', 1, 5]);
+  assert.equal(listed.length, 4);
+  assert.match(
+    summaryText(summary),
+    /Imported 4 of 5 cafés\s+1 new\s+1 updated\s+1 unchanged\s+1 matched.*\s+Skipped\s+1 .*without a name/,
+  );
+});
+
+test('a broken file is refused by name and cause, and changes nothing', async (t) => {
+  const { server, load, stored, file } = await setUp(t);
+  const [json, pbf] = [collection(FEATURES), osmPbf(ELEMENTS)];
+  for (const [content, cause] of [
+    ['', /empty/],
+    ['name,lat,lng', /not \.osm\.pbf/],
+    [json.slice(0, -30), /cut off after 6 items/],
+    [json.replace('"pub"', 'pub'), /broken in item 3/],
+    [json.replace('},{"type":"Feature"', '}{"type":"Feature"'), /broken/],
+    [`${json} and more`, /after the end/],
+    ['{"cafes": [{"name": "A"}]}', /neither GeoJSON/],
+    [Buffer.from(json, 'latin1'), /not UTF-8/],
+    [overpass(ELEMENTS, { remark: 'runtime error: Query timed out' }), /did not finish.*timed out/],
+    ['<osm><remark>runtime error: out of memory</remark></osm>', /did not finish/],
+    [osmXml(ELEMENTS).slice(0, -40), /XML is broken or cut off at line \d+/],
+    ['<html><body>Busy</body></html>', /holds <html>/],
+    [pbf.subarray(0, -10), /PBF data is cut off/],
+    [Buffer.from(pbf).fill(7, pbf.length - 60), /PBF data is damaged/],
+  ]) {
+    await assert.rejects(load(content), ({ message }) => {
+      assert.match(message, cause);
+      return message.includes(file);
+    });
+  }
+  await assert.rejects(
+    importShops(server.db, `${file}.missing`),
+    /export\.missing: there is no such file/,
+  );
+  await assert.rejects(importShops(server.db, path.dirname(file)), /is a folder/);
+  assert.deepEqual(await stored(), []);
+});
+
+test('imports from a URL, and refuses a failed or broken-off download', async (t) => {
+  const { server, stored } = await setUp(t);
+  const host = createServer(({ url }, response) => {
+    if (url === '/latest') return response.writeHead(302, { location: '/file' }).end();
+    if (url === '/file') return response.end(osmPbf(ELEMENTS));
+    if (url !== '/broken') return response.writeHead(404).end();
+    response.writeHead(200, { 'content-length': 1000 }).write('{', () => response.destroy());
+  });
+  await new Promise((resolve) => host.listen(0, '127.0.0.1', resolve));
+  t.after(() => host.close().closeAllConnections());
+  const origin = `http://127.0.0.1:${host.address().port}`;
+
+  await assert.rejects(importShops(server.db, `${origin}/gone`), /\/gone: its server answered 404/);
+  await assert.rejects(importShops(server.db, `${origin}/broken`), /the download failed/);
+  const steps = new Set();
+  await importShops(server.db, `${origin}/latest`, ({ step }) => steps.add(step));
+  assert.deepEqual(await stored(), EXPECTED);
+  assert.deepEqual([...steps], ['Downloading', 'Reading', 'Placing outlines', 'Saving']);
+});
+
+test('the JSON splitter agrees with JSON.parse wherever the chunks end', async () => {
+  const items = fc.array(fc.dictionary(fc.string(), fc.jsonValue({ maxDepth: 3 })));
+  await fc.assert(
+    fc.asyncProperty(
+      items,
+      fc.integer({ min: 1, max: 40 }),
+      fc.nat(2),
+      async (features, size, indent) => {
+        const text = JSON.stringify(
+          { before: { a: [{}] }, features, after: '"}]\\' },
+          null,
+          indent,
+        );
+        const found = [];
+        for await (const batch of splitJson(text.match(new RegExp(`.{1,${size}}`, 'gs'))))
+          found.push(...batch.items);
+        assert.deepEqual(found, JSON.parse(text).features);
+      },
+    ),
+    { seed: 11 },
+  );
+});
+
+test(
+  'real exports give their known counts',
+  { skip: !existsSync(REAL_FILES) && 'the real files are not here' },
+  async (t) => {
+    const { server } = await setUp(t);
+    for (const [name, all, named] of [
+      ['berlin.geojson', 1667, 1649],
+      ['hanoi.overpass.json', 262, 187],
+      ['copenhagen.osm', 1075, 1070],
+      ['helsinki.osm.pbf', 89, 85],
+    ]) {
+      const { added, nameless } = await importShops(server.db, path.join(REAL_FILES, name));
+      assert.deepEqual([added + nameless, added], [all, named], name);
+    }
+    const ann = await server.signIn();
+    assert.equal((await ann.get('/shops', BERLIN)).body.items.length, 607);
+  },
+);
