@@ -1,3 +1,4 @@
+import { grindWordOf } from './describe.js';
 import { METHODS } from './methods.js';
 import { totalSeconds } from './steps.js';
 
@@ -10,7 +11,7 @@ export const BREW_METHODS = METHODS.map((method) => ({
   defaultWater: method.waterG,
   defaultTempC: method.tempC,
   defaultTimeSec: totalSeconds(method.steps),
-  grind: method.grindWord,
+  grind: grindWordOf(method.grindLevel),
   steps: method.steps.map(({ title, text, seconds, waterToG }) => ({
     text: `${title}${waterToG ? ` (${method.pourVerb.toLowerCase()} ${waterToG} g)` : ''}. ${text}`,
     seconds,

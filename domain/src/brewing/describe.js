@@ -29,6 +29,10 @@ const GRIND_WORDS = [
 
 export const grindWordOf = (grindLevel) => GRIND_WORDS[grindLevel - 1];
 
+/** A grind note that only names the level follows it; a person's own words stay. */
+export const grindNoteFor = ({ grindLevel, grindNote }, nextLevel) =>
+  grindNote === grindWordOf(grindLevel) ? grindWordOf(nextLevel) : grindNote;
+
 /** A recipe or brew on one line: "15 g · 1:16.7 · 96 °C · setting 22". Blanks are left out. */
 export const valuesLine = (row, units) =>
   [
@@ -49,4 +53,10 @@ export function changesLine(brew, changes, units) {
   const line = ({ field, from, to }) =>
     `${fieldName(field, methodOf(brew.methodId))} ${valueText(field, from, units)} → ${valueText(field, to, units)}`;
   return changes.map(line).join(' · ') || 'Nothing changed';
+}
+
+/** What goes under a recipe's name: its method, unless the name already says that. */
+export function methodLineFor({ name, methodId }) {
+  const method = methodOf(methodId);
+  return name === method.name ? method.tagline : method.name;
 }

@@ -9,18 +9,24 @@ const oldestFirst = (brews) => [...brews].sort(byTime);
 const latestOf = (brews) =>
   brews.reduce((latest, brew) => (latest && byTime(latest, brew) > 0 ? latest : brew), null);
 
-/** The same coffee by the same method. With no bag named, only a shared recipe says so. */
-const sameCoffee = (one, other) =>
-  one.methodId === other.methodId &&
-  one.bagId === other.bagId &&
-  (one.bagId != null || (one.recipeId != null && one.recipeId === other.recipeId));
+// About as long as a bag lasts.
+const UNNAMED_COFFEE_MS = 21 * 86_400_000;
+
+/** The same coffee by the same method. Recent cups with no bag named are taken to be of one coffee. */
+const sameCoffee = (one, earlier) =>
+  one.methodId === earlier.methodId &&
+  one.bagId === earlier.bagId &&
+  (one.bagId != null ||
+    Date.parse(one.brewedAt) - Date.parse(earlier.brewedAt) < UNNAMED_COFFEE_MS);
 
 /** What the coach may learn from for `brew`, oldest first. */
 export const brewsBefore = (brew, brews) =>
   oldestFirst(brews.filter((other) => sameCoffee(brew, other) && byTime(other, brew) < 0));
 
-export const lastBrewLike = (plan, brews) =>
-  latestOf(brews.filter((brew) => sameCoffee(plan, brew)));
+export function lastBrewLike({ methodId, bagId }, brews, now) {
+  const next = { methodId, bagId, brewedAt: now.toISOString() };
+  return latestOf(brews.filter((brew) => sameCoffee(next, brew)));
+}
 
 /** The values that two brews both recorded and that differ, as `{ field, from, to }`. */
 export const changesBetween = (before, after) =>

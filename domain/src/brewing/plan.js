@@ -1,3 +1,4 @@
+import { grindNoteFor, grindWordOf } from './describe.js';
 import { methodOf } from './methods.js';
 import { roundTo } from './numbers.js';
 import { scaleSteps, steepSecondsOf, totalSeconds, withSteep } from './steps.js';
@@ -61,7 +62,7 @@ export function recipeFromPlan(plan) {
     name: plan.name,
     bagId: plan.bagId,
     ...valuesOf(plan),
-    grindNote: plan.grindLevel === method.grindLevel ? method.grindWord : '',
+    grindNote: grindWordOf(plan.grindLevel),
     steps: JSON.stringify(plan.steps) === JSON.stringify(guideSteps) ? null : plan.steps,
   };
 }
@@ -75,6 +76,8 @@ export function recipeChangesFor(brew, recipe) {
       plan[field],
     ]),
   );
+  const grindNote = grindNoteFor(recipe, plan.grindLevel);
+  if (grindNote !== recipe.grindNote) changes.grindNote = grindNote;
   const soakChanged = steepSecondsOf(plan.steps) !== steepSecondsOf(planFromRecipe(recipe).steps);
   const poursMoved = recipe.steps != null && 'waterG' in changes;
   return soakChanged || poursMoved ? { ...changes, steps: plan.steps } : changes;

@@ -30,9 +30,10 @@ export const METHOD_IDS = [
 ];
 export const TASTES = ['sour', 'bitter', 'weak', 'strong', 'drying', 'right'];
 
-export const STEP_KINDS = ['prepare', 'pour', 'stir', 'wait', 'steep', 'finish'];
+const STEP_KINDS = ['prepare', 'pour', 'stir', 'wait', 'steep', 'finish'];
 export const MAX_STEPS = 30;
 export const MAX_RECIPE_NAME = 80;
+export const MAX_STEP_SECONDS = 172_800;
 export const MAX_BREW_SECONDS = 604_800;
 
 export const RANGES = {
@@ -60,7 +61,7 @@ const waterG = inRange('waterG');
 const tempC = inRange('tempC', wholeBetween);
 const grindLevel = inRange('grindLevel', wholeBetween);
 const grinderSetting = inRange('grinderSetting');
-const stepSeconds = wholeBetween(1, 172_800, 'A step lasts from 1 second to 48 hours');
+const stepSeconds = wholeBetween(1, MAX_STEP_SECONDS, 'A step lasts from 1 second to 48 hours');
 
 /** `waterToG` is what the scale should read when the step ends; `untilTap` holds the timer there. */
 export const stepInput = z.object({

@@ -1,13 +1,14 @@
 import * as z from 'zod';
+import { roundTo } from './numbers.js';
 import { brewFromPlan, firstTimedStep } from './plan.js';
-import { MAX_BREW_SECONDS, recipeInput, stepInput } from './schema.js';
+import { MAX_BREW_SECONDS, MAX_STEP_SECONDS, recipeInput, stepInput } from './schema.js';
 import { stepName } from './steps.js';
 
 // A session never counts ticks. It stores when it was last started, and all else is worked out
 // from the time that is passed in, so it survives a locked screen or a killed app.
 
-export const LEAD_IN_MS = 3000;
-export const LONG_STEP_SECONDS = 60;
+const LEAD_IN_MS = 3000;
+const LONG_STEP_SECONDS = 60;
 
 export const sessionSchema = z.object({
   id: z.string(),
@@ -108,10 +109,22 @@ function loggedSeconds(session) {
   return Math.min(MAX_BREW_SECONDS, Math.max(0, Math.floor((session.bankedMs - from) / 1000)));
 }
 
+/** The soak as it really went. One that was mostly skipped was not timed, so the plan's stands. */
+function steepedSeconds(session) {
+  const { steps } = session.plan;
+  const index = steps.findIndex((step) => step.kind === 'steep');
+  if (index < 0) return null;
+  const { seconds } = steps[index];
+  const [start, end = session.bankedMs] = stepStartsBy(session, session.bankedMs).slice(index);
+  const spent = roundTo((end - start) / 1000);
+  return spent >= seconds / 2 ? Math.min(spent, MAX_STEP_SECONDS) : seconds;
+}
+
 /** What a finished session knows of the brew; the person adds how it tasted. */
 export const brewFromSession = (session) => ({
   ...brewFromPlan(session.plan),
   timeSec: loggedSeconds(session),
+  steepSec: steepedSeconds(session),
   brewedAt: new Date(session.finishedAt).toISOString(),
 });
 

@@ -126,8 +126,14 @@ test('in a simulation, at least 90% of runs reach the best grind within four bre
 test('the coach learns only from earlier brews of the same bag and method', () => {
   const brews = brewsOf('v60', {}, { bagId: 'other' }, { methodId: 'chemex' }, {}, {});
   assert.deepEqual(brewsBefore(brews[3], brews.toReversed()), [brews[0]]);
-  const bagless = brewsOf('v60', { bagId: null }, { bagId: null });
-  assert.deepEqual(brewsBefore(bagless[1], bagless), []);
+  const bagless = brewsOf(
+    'v60',
+    { bagId: null, brewedAt: '2025-01-01T08:00:00.000Z' },
+    { bagId: null },
+    {},
+    { bagId: null },
+  );
+  assert.deepEqual(brewsBefore(bagless[3], bagless), [bagless[1]]);
 });
 
 test("a bag's log shows what changed since the last brew by the same method", () => {

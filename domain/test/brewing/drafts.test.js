@@ -11,7 +11,7 @@ import {
   withOwnSteps,
   withValues,
 } from '../../src/brewing/drafts/recipe.js';
-import { lockRatio, nudged, typeValue } from '../../src/brewing/drafts/values.js';
+import { lockRatio, nudged, setValue, typeValue } from '../../src/brewing/drafts/values.js';
 import { adjustPlan, planFromGuide } from '../../src/brewing/plan.js';
 import { ratioLabel } from '../../src/brewing/ratio.js';
 import { METHOD_IDS, recipeInput } from '../../src/brewing/schema.js';
@@ -155,4 +155,11 @@ test('a brew can be moved to an earlier day, but not into the future', () => {
   assert.equal(logged(evening, { day: '2026-06-10' }).brew.brewedAt, now.toISOString());
   assert.match(logged(evening, { day: '2026-06-11' }).errors.day, /future/);
   assert.match(logged(evening, { day: '' }).errors.day, /Choose the day/);
+});
+
+test("a grind note follows the level until it is in the person's own words", () => {
+  const noteAtLevel8 = (draft) =>
+    withValues(draft, setValue(draft, 'grindLevel', 8, metric), metric).grindNote;
+  assert.equal(noteAtLevel8(draftOf('v60')), 'Coarse');
+  assert.equal(noteAtLevel8({ ...draftOf('v60'), grindNote: 'Hand grinder' }), 'Hand grinder');
 });

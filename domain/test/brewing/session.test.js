@@ -130,3 +130,11 @@ test('after any taps, even with the clock set back, a session stays storable and
     SEEDED,
   );
 });
+
+test('a cold brew left for longer logs the steep that it really had', () => {
+  const cold = startSession('cold', planFromGuide('cold-brew'), TAPPED);
+  const steepAfter = (seconds) =>
+    brewFromSession(finish(skip(cold, at(seconds)), at(seconds + 30))).steepSec;
+  assert.equal(steepAfter(60 + 15 * 3600), 15 * 3600);
+  assert.equal(steepAfter(70), 12 * 3600);
+});

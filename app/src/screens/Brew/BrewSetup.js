@@ -1,7 +1,7 @@
 import { TASTE_WORDS } from '@coffee-guide/domain/brewing/coach/advice';
 import { readValues, valuesDraft } from '@coffee-guide/domain/brewing/drafts/values';
 import { lastBrewLike } from '@coffee-guide/domain/brewing/history';
-import { methodOf } from '@coffee-guide/domain/brewing/methods';
+import { methodLineFor } from '@coffee-guide/domain/brewing/describe';
 import {
   adjustPlan,
   expectedSeconds,
@@ -35,7 +35,7 @@ import { ValueFields } from './parts/ValueFields';
 
 /** Recalls the last cup of this coffee, and offers the values that the coach would use now. */
 function LastTime({ plan, onApply }) {
-  const last = lastBrewLike(plan, useCollection('brews'));
+  const last = lastBrewLike(plan, useCollection('brews'), new Date());
   const advice = useAdvice(last);
   if (!advice) return null;
   const advised = adjustPlan(planFromBrew(last), advice.changes ?? {});
@@ -71,7 +71,6 @@ function Setup({ source, navigation }) {
     bagId: draft.bagId,
     steepSec: draft.steepSec,
   });
-  const method = methodOf(plan.methodId);
 
   const start = useAction(async () => {
     const id = newId();
@@ -98,12 +97,7 @@ function Setup({ source, navigation }) {
 
   return (
     <DetailScreen title="Get ready" footer={footer}>
-      <Hero
-        size={88}
-        methodId={plan.methodId}
-        title={plan.name}
-        subtitle={plan.name === method.name ? method.tagline : method.name}
-      />
+      <Hero size={88} methodId={plan.methodId} title={plan.name} subtitle={methodLineFor(plan)} />
       <Section>
         <BagField
           value={draft.bagId}

@@ -1,3 +1,4 @@
+import { grindWordOf, methodLineFor } from '@coffee-guide/domain/brewing/describe';
 import { methodOf } from '@coffee-guide/domain/brewing/methods';
 import { expectedSeconds, planFromRecipe } from '@coffee-guide/domain/brewing/plan';
 import { countOf } from '@coffee-guide/domain/common/text';
@@ -56,12 +57,14 @@ export function RecipeDetail({ route, navigation }) {
       <Hero
         methodId={method.id}
         title={recipe.name}
-        subtitle={brews.length ? `${method.name} · ${countOf(brews.length, 'brew')}` : method.name}
+        subtitle={[methodLineFor(recipe), brews.length && countOf(brews.length, 'brew')]
+          .filter(Boolean)
+          .join(' · ')}
       />
       <SyncNotice sync={recipe.sync} onEdit={edit} style={{ marginHorizontal: space.xl }} />
       <Section title="Parameters" action={<UnitsSwitch />}>
         <ValueFacts row={recipe} timeSec={expectedSeconds(plan)} />
-        {recipe.grindNote ? (
+        {recipe.grindNote && recipe.grindNote !== grindWordOf(recipe.grindLevel) ? (
           <Text variant="small" tone="muted">
             Grind note: {recipe.grindNote}
           </Text>

@@ -5,10 +5,10 @@ import { nextChange } from './nextChange.js';
 
 export const TASTE_WORDS = {
   sour: { label: 'Sour', hint: 'Sharp or salty, gone quickly' },
-  bitter: { label: 'Bitter', hint: 'Harsh or burnt, and it lingers' },
+  bitter: { label: 'Bitter', hint: 'Harsh, and it lingers' },
   weak: { label: 'Weak', hint: 'Pleasant but watery' },
   strong: { label: 'Too strong', hint: 'Good, but too much of it' },
-  drying: { label: 'Drying', hint: 'Rough tongue, like black tea' },
+  drying: { label: 'Drying', hint: 'Rough on the tongue' },
   right: { label: 'Just right', hint: 'Sweet and balanced' },
 };
 

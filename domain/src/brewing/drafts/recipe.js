@@ -1,3 +1,4 @@
+import { grindNoteFor } from '../describe.js';
 import { durationEntry, readDurationEntry } from '../duration.js';
 import { methodOf } from '../methods.js';
 import { adjustPlan, planFromGuide, recipeFromPlan, VALUE_FIELDS } from '../plan.js';
@@ -44,8 +45,13 @@ function waterOf(draft, units) {
   return errors.waterG ? null : values.waterG;
 }
 
-/** Takes on a change to the draft's numbers; its own pours follow the water. */
-export function withValues(draft, next, units) {
+/** Takes on a change to the draft's numbers; its grind note and its own pours follow. */
+export function withValues(draft, changed, units) {
+  const grindNote = grindNoteFor(
+    { ...changed, grindLevel: draft.grindLevel.exact },
+    changed.grindLevel.exact,
+  );
+  const next = { ...changed, grindNote };
   const waterG = waterOf(next, units);
   if (!next.steps || waterG == null || waterG === waterOf(draft, units)) return next;
   const follow = (step) => {
@@ -63,7 +69,7 @@ export function withMethod(draft, methodId, units) {
     recipeDraft(recipeFromPlan(planFromGuide(id)), units),
   );
   const textOf = (value) => value.text ?? value;
-  const untouched = ['name', 'grindNote', ...VALUE_FIELDS].filter(
+  const untouched = ['name', ...VALUE_FIELDS].filter(
     (field) => textOf(draft[field]) === textOf(before[field]),
   );
   const next = { ...draft, methodId, lockedTo: null };

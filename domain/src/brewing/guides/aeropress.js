@@ -10,7 +10,6 @@ export default {
   waterG: 200,
   tempC: 100,
   grindLevel: 4,
-  grindWord: 'Medium-fine',
   grindFeel: 'like fine sand',
   holdsG: 250,
   equipment: ['AeroPress', 'One paper disc', 'Kettle', 'Scale', 'A sturdy mug'],

@@ -10,7 +10,6 @@ export default {
   waterG: 500,
   tempC: 93,
   grindLevel: 5,
-  grindWord: 'Medium',
   grindFeel: 'like coarse sand',
   holdsG: 1000,
   pourVerb: 'Fill to',

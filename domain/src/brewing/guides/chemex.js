@@ -10,7 +10,6 @@ export default {
   waterG: 500,
   tempC: 100,
   grindLevel: 5,
-  grindWord: 'Medium',
   grindFeel: 'like coarse sand',
   holdsG: 900,
   equipment: ['Chemex, six-cup or larger', 'Chemex bonded paper', 'Kettle', 'Scale', 'Spoon'],

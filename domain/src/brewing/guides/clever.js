@@ -10,7 +10,6 @@ export default {
   waterG: 300,
   tempC: 100,
   grindLevel: 4,
-  grindWord: 'Medium-fine',
   grindFeel: 'like table salt',
   holdsG: 450,
   equipment: [

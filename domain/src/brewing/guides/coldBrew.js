@@ -1,4 +1,4 @@
-import { finish, pour, steep, stir } from './steps.js';
+import { finish, pour, steep, stir, untilTap } from './steps.js';
 
 export default {
   id: 'cold-brew',
@@ -10,7 +10,6 @@ export default {
   waterG: 500,
   tempC: null,
   grindLevel: 3,
-  grindWord: 'Fine',
   grindFeel: 'like caster sugar',
   holdsG: 1000,
   equipment: [
@@ -31,10 +30,12 @@ export default {
       30,
       'Dry lumps hide in cold water. Crush them against the glass and scrape the bottom.',
     ),
-    steep(
-      'Into the fridge',
-      43200,
-      "Close the jar and don't shake it again. You can close the app, or time other brews meanwhile.",
+    untilTap(
+      steep(
+        'Into the fridge',
+        43200,
+        "Close the jar and don't shake it again. You can close the app, or time other brews meanwhile.",
+      ),
     ),
     finish(
       'Decant',

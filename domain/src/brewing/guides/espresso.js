@@ -10,7 +10,6 @@ export default {
   waterG: 36,
   tempC: 93,
   grindLevel: 2,
-  grindWord: 'Fine',
   grindFeel: 'like powder that clumps when pinched',
   holdsG: 120,
   waterLabel: 'Yield',

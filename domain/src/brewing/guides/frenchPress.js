@@ -10,7 +10,6 @@ export default {
   waterG: 500,
   tempC: 100,
   grindLevel: 6,
-  grindWord: 'Medium-coarse',
   grindFeel: 'like kosher salt',
   holdsG: 1000,
   equipment: ['Press pot', 'Any kettle', 'Scale', 'Two spoons'],

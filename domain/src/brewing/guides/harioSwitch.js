@@ -10,7 +10,6 @@ export default {
   waterG: 250,
   tempC: 93,
   grindLevel: 4,
-  grindWord: 'Medium-fine',
   grindFeel: 'between table salt and fine sand',
   holdsG: 360,
   equipment: ['Hario Switch', 'V60 02 paper', 'Kettle', 'Scale', 'Spoon', 'Mug or server'],

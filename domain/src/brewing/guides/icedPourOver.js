@@ -10,7 +10,6 @@ export default {
   waterG: 300,
   tempC: 95,
   grindLevel: 4,
-  grindWord: 'Medium-fine',
   grindFeel: 'a shade finer than for a hot pour-over',
   holdsG: 600,
   waterLabel: 'Hot water',

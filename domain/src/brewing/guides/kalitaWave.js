@@ -10,7 +10,6 @@ export default {
   waterG: 340,
   tempC: 95,
   grindLevel: 4,
-  grindWord: 'Medium-fine',
   grindFeel: 'like table salt',
   holdsG: 550,
   equipment: [

@@ -10,7 +10,6 @@ export default {
   waterG: 150,
   tempC: 100,
   grindLevel: 3,
-  grindWord: 'Fairly fine',
   grindFeel: 'like caster sugar',
   holdsG: 600,
   pourVerb: 'Fill to',

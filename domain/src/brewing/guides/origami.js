@@ -10,7 +10,6 @@ export default {
   waterG: 240,
   tempC: 94,
   grindLevel: 5,
-  grindWord: 'Medium',
   grindFeel: 'like coarse sand',
   holdsG: 450,
   equipment: [

@@ -10,7 +10,6 @@ export default {
   waterG: 118,
   tempC: 92,
   grindLevel: 4,
-  grindWord: 'Fairly fine',
   grindFeel: 'like sand',
   holdsG: 240,
   equipment: [

@@ -10,7 +10,6 @@ export default {
   waterG: 250,
   tempC: 93,
   grindLevel: 5,
-  grindWord: 'Medium',
   grindFeel: 'like coarse sand',
   holdsG: 600,
   pourVerb: 'Fill to',

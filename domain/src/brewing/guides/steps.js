@@ -18,5 +18,5 @@ export const finish = stepOf('finish');
 export const pour = (title, seconds, waterToG, text) =>
   stepOf('pour')(title, seconds, text, waterToG);
 
-/** For a step that the stove or the machine ends: the timer waits there until it is told. */
+/** For a step with no exact end: the timer waits there until it is told. */
 export const untilTap = (step) => ({ ...step, untilTap: true });

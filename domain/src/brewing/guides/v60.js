@@ -10,7 +10,6 @@ export default {
   waterG: 250,
   tempC: 100,
   grindLevel: 4,
-  grindWord: 'Medium-fine',
   grindFeel: 'a little finer than table salt',
   holdsG: 500,
   equipment: ['V60 cone', 'V60 paper filter', 'Gooseneck kettle', 'Scale', 'Mug or server'],

@@ -1,6 +1,7 @@
 import { localDay } from '@coffee-guide/domain/common/days';
 import { arrangeShelf, roastAgeLabel } from '@coffee-guide/domain/shelf/rules';
 import { useState } from 'react';
+import { BagThumb } from '../../../components/BagThumb';
 import { EmptyState } from '../../../components/EmptyState';
 import { List } from '../../../components/List';
 import { PickerField } from '../../../components/PickerField';
@@ -8,7 +9,6 @@ import { Row } from '../../../components/Row';
 import { Sheet } from '../../../components/Sheet';
 import { useCollection } from '../../../hooks/useCollection';
 import { useRow } from '../../../hooks/useRow';
-import { BagThumb } from './BagLink';
 
 function BagSheet({ chosenId, onPick, onClose }) {
   const bags = useCollection('bags');

@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
+import { BagThumb } from '../../../components/BagThumb';
 import { Row } from '../../../components/Row';
-import { Thumb } from '../../../components/Thumb';
-import { useRow } from '../../../hooks/useRow';
 
-export const BagThumb = () => <Thumb icon="shelves" />;
+import { useRow } from '../../../hooks/useRow';
 
 export function BagLink({ bagId }) {
   const navigation = useNavigation();

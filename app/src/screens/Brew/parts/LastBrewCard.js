@@ -42,7 +42,12 @@ export function LastBrewCard({ brew }) {
         )}
         <BrewAgainButton brew={brew} advice={advice} />
         {advice?.changes && (
-          <BrewAgainButton kind="text" brew={brew} label="Brew again unchanged" />
+          <BrewAgainButton
+            kind="text"
+            brew={brew}
+            label="Brew again unchanged"
+            style={styles.unchanged}
+          />
         )}
       </View>
     </View>
@@ -60,6 +65,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.md,
   },
   next: { gap: space.sm, padding: space.lg, paddingTop: space.xs, paddingBottom: space.md },
+  unchanged: { marginTop: -space.xs, marginBottom: -space.sm },
   tip: { flexDirection: 'row', gap: space.sm },
   words: { flex: 1 },
 });

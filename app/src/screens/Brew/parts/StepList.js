@@ -11,6 +11,8 @@ export function StepList({ plan }) {
   const { weight } = useUnits();
   const { pourVerb } = methodOf(plan.methodId);
   const schedule = scheduleOf(plan.steps);
+  // Where a step waits for a tap, the later ones have a length but no fixed place on the clock.
+  const onTheClock = !plan.steps.some((step) => step.untilTap);
   return (
     <View role="list">
       {schedule.map((step, index) => (
@@ -34,8 +36,9 @@ export function StepList({ plan }) {
                 {stepName(step, index)}
               </Text>
               <Text variant="caption" tone="muted">
-                at {clockText(step.startSec)} · {step.untilTap ? 'about ' : ''}
-                {durationText(step.seconds)}
+                {onTheClock
+                  ? `${clockText(step.startSec)}–${clockText(step.startSec + step.seconds)}`
+                  : `${step.untilTap ? 'about ' : ''}${durationText(step.seconds)}`}
               </Text>
             </View>
             {step.addsG > 0 && (

@@ -11,7 +11,8 @@ export function TimerRow({ session }) {
   const { phase, index, leftSec } = useSessionState(session, 500);
   const { methodId, name, steps } = session.plan;
   const finished = phase === 'finished';
-  const step = `${phase === 'paused' ? 'Paused' : 'Brewing'} · ${stepName(steps[index], index)}`;
+  const running = leftSec > 0 ? 'Brewing' : 'Time is up';
+  const step = `${phase === 'paused' ? 'Paused' : running} · ${stepName(steps[index], index)}`;
   return (
     <Row
       tinted

@@ -1,9 +1,0 @@
-export { BrewDetail } from './BrewDetail';
-export { BrewEditor } from './BrewEditor';
-export { BrewHistory } from './BrewHistory';
-export { BrewSession } from './BrewSession';
-export { BrewSetup } from './BrewSetup';
-export { BrewTab } from './BrewTab';
-export { Guide } from './Guide';
-export { RecipeDetail } from './RecipeDetail';
-export { RecipeEditor } from './RecipeEditor';

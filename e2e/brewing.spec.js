@@ -1,0 +1,174 @@
+import { METHODS } from '@coffee-guide/domain/brewing/methods';
+import { addBag, addRecipe, chooseBag, logCup, rowsOf, runTimer } from './brewingSteps.js';
+import {
+  button,
+  checkScreen,
+  expect,
+  field,
+  openTab,
+  shown,
+  signIn,
+  test,
+} from './support/index.js';
+
+const exactly = (page, text) => shown(page, text, { exact: true });
+
+test('Acceptance check 4: brewing a recipe linked to a bag takes its brew count from 0 to 1', async ({
+  page,
+  server,
+}) => {
+  const bag = await addBag(await server.signIn('ann@example.com'), { weightG: 250 });
+  expect(bag.brewCount).toBe(0);
+  const ann = await signIn(page, server, { path: '/guides/v60' });
+  await button(page, 'Save as recipe').click();
+  await chooseBag(page, 'Guji Morning');
+  await button(page, 'Save').click();
+  await button(page, 'Brew this recipe').click();
+  await runTimer(page);
+  await logCup(page, 4);
+  await expect.poll(() => rowsOf(ann, 'bags')).toMatchObject([{ brewCount: 1 }]);
+  await button(page, /^Guji Morning/).click();
+  await expect(page.getByText('Brew count', { exact: true }).locator('..')).toHaveText(
+    'Brew count1',
+  );
+  await expect(shown(page, '235 g')).toBeVisible();
+});
+
+test('one bag is dialled in over four brews', async ({ page, server }) => {
+  test.slow();
+  const ann = await server.signIn('ann@example.com');
+  const bag = await addBag(ann);
+  await addRecipe(ann, { bagId: bag.id, grinderSetting: 29 });
+  await signIn(page, server, { path: '/brew' });
+  await button(page, 'Brew Morning cup').click();
+
+  const cups = [
+    [2, 'Sour', 'from 29 to 24'],
+    [3, 'Sour', 'from 24 to 20'],
+    [3, 'Bitter', 'from 20 to 22'],
+  ];
+  for (const [rating, taste, move] of cups) {
+    await runTimer(page);
+    await logCup(page, rating, taste);
+    await expect(page.getByRole('img', { name: `Grinder setting ${move}` })).toBeVisible();
+    if (taste === 'Bitter') await checkScreen(page, 'brew-detail-coach');
+    await button(page, 'Brew again with this change').click();
+  }
+  await expect(exactly(page, 'Setting 22')).toBeVisible();
+  await runTimer(page);
+  await logCup(page, 5, 'Just right');
+  await checkScreen(page, 'brew-detail-right');
+  await button(page, 'Save to the recipe').click();
+  await expect(shown(page, 'Your recipe has these values.')).toBeVisible();
+  await expect.poll(() => rowsOf(ann, 'recipes')).toMatchObject([{ grinderSetting: 22 }]);
+
+  await button(page, /^Guji Morning/).click();
+  await expect(page.getByRole('img', { name: 'Rating over time: 2, 3, 3, 5' })).toBeVisible();
+  await expect(shown(page, /^Grinder setting \d+ → /)).toHaveText([
+    /29 → 24/,
+    /24 → 20/,
+    /20 → 22/,
+  ]);
+  await expect(button(page, /^#4/)).toHaveCount(2);
+  await button(page, /^#1/).scrollIntoViewIfNeeded();
+  await checkScreen(page, 'bag-brews');
+
+  await page.goto('/brew');
+  await button(page, 'Brew again').click();
+  await button(page, 'Start timer').click();
+  await expect(shown(page, 'Step 1 of 12 · Guji Morning')).toBeVisible();
+});
+
+test('a brew is logged without the timer, edited, found and deleted', async ({ page, server }) => {
+  await addBag(await server.signIn('ann@example.com'), { tastingNotes: ['Peach', 'Jasmine'] });
+  const ann = await signIn(page, server, { path: '/brews' });
+  await expect(shown(page, 'No brews yet')).toBeVisible();
+  await checkScreen(page, 'history-empty');
+  await button(page, 'Log a brew').click();
+  await field(page, 'Notes').fill('Crème brûlée');
+  await button(page, 'Save').click();
+  await expect(shown(page, 'Rate the cup from 1 to 5').first()).toBeVisible();
+  await checkScreen(page, 'log-invalid');
+
+  await button(page, /^Recipe or method/).click();
+  await checkScreen(page, 'recipe-sheet');
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^AeroPress/ })
+    .click();
+  await chooseBag(page, 'Guji Morning');
+  await button(page, /Peach/).click();
+  await field(page, 'Dose').fill('12,5');
+  await field(page, 'Time').fill('3:42');
+  await page.getByRole('switch', { name: 'Advanced mode' }).click();
+  await page.getByRole('slider', { name: 'Aromatics' }).fill('8');
+  await logCup(page, 4);
+  const saved = {
+    methodId: 'aeropress',
+    doseG: 12.5,
+    timeSec: 222,
+    notes: 'Crème brûlée',
+    flavorNotes: ['fruity/other-fruit/peach'],
+  };
+  await expect
+    .poll(() => rowsOf(ann, 'brews'))
+    .toMatchObject([{ ...saved, cupping: { aromatics: 8 } }]);
+  await checkScreen(page, 'brew-detail-plain');
+
+  await button(page, 'Edit brew').click();
+  await page.getByRole('switch', { name: 'Advanced mode' }).click();
+  await logCup(page, 3, 'Weak');
+  await expect(shown(page, 'Use 1 g more coffee')).toBeVisible();
+  await expect
+    .poll(() => rowsOf(ann, 'brews'))
+    .toMatchObject([{ ...saved, rating: 3, cupping: null }]);
+
+  await button(page, 'Back').click();
+  await page.getByRole('searchbox').fill('chemex');
+  await expect(shown(page, 'No brew matches')).toBeVisible();
+  await page.getByRole('searchbox').fill('CREME guji');
+  await button(page, /^AeroPress/).click();
+  await button(page, 'Edit brew').click();
+  await button(page, 'Delete brew').click();
+  await button(page, 'Delete').click();
+  await expect(shown(page, 'No brews yet')).toBeVisible();
+  await expect.poll(() => rowsOf(ann, 'bags')).toMatchObject([{ brewCount: 0 }]);
+});
+
+test.describe('with no network', () => {
+  test.use({ serviceWorkers: 'allow' });
+
+  test('each of the fifteen guides is saved as a recipe and run to a logged brew', async ({
+    page,
+    server,
+    context,
+  }) => {
+    test.setTimeout(400_000);
+    const ann = await signIn(page, server);
+    await page.waitForFunction(() => navigator.serviceWorker.controller);
+    await context.setOffline(true);
+    await openTab(page, 'Brew');
+
+    for (const { name } of METHODS) {
+      await button(page, `${name} guide`).click();
+      await button(page, 'Save as recipe').click();
+      await button(page, 'Save').click();
+      await button(page, 'Brew this recipe').click();
+      await runTimer(page);
+      await logCup(page, 3, 'Sour');
+      await expect(shown(page, /^Grind 1 level finer$/)).toBeVisible();
+      for (let depth = 0; depth < 3; depth += 1) await button(page, 'Back').click();
+    }
+    expect(await rowsOf(ann, 'brews')).toEqual([]);
+
+    await page.reload();
+    await expect(button(page, 'Brew again with this change')).toBeVisible();
+    await context.setOffline(false);
+    await expect.poll(() => rowsOf(ann, 'brews'), { timeout: 60_000 }).toHaveLength(15);
+    const recipes = await rowsOf(ann, 'recipes');
+    const made = (await rowsOf(ann, 'brews')).map(
+      (brew) => recipes.find(({ id }) => id === brew.recipeId).methodId,
+    );
+    expect(made.toSorted()).toEqual(METHODS.map(({ id }) => id).toSorted());
+  });
+});
