@@ -7,12 +7,20 @@ const ALREADY_APPLIED = 208;
 const UPLOAD_TIMEOUT_MS = 120_000;
 const GONE = 'This was deleted on another device. Retry saves it again.';
 
-/** The first entry that may be sent: nothing before it is for the same row or creates one it names. */
+const rowKey = (aliases, { collection, rowId }) =>
+  `${collection}/${realId(aliases, collection, rowId)}`;
+
+/**
+ * The first entry that may be sent: nothing before it is for the same row or creates one that it
+ * names. A delete does not wait for the row's earlier writes, as it makes them moot.
+ */
 function nextToSend({ outbox, aliases }, wanted) {
   const [busy, uncreated] = [new Set(), new Set()];
   return outbox.find((entry) => {
-    const row = `${entry.collection}/${realId(aliases, entry.collection, entry.rowId)}`;
-    const held = busy.has(row) || linksOf(entry).some(([to, id]) => uncreated.has(`${to}/${id}`));
+    const row = rowKey(aliases, entry);
+    const held =
+      (busy.has(row) && entry.action !== 'remove') ||
+      linksOf(entry).some(([to, id]) => uncreated.has(`${to}/${id}`));
     busy.add(row);
     if (entry.action === 'create') uncreated.add(row);
     return !held && wanted(entry);
@@ -57,7 +65,11 @@ export function createSender(parts) {
       const known = confirmed.rowsOf(collection).get(id);
       await confirmed.confirm(collection, id, row && { ...known, ...row }, etags);
     }
-    await outbox.drop([entry], ({ settling }) =>
+    const sameRow = (each) => rowKey(aliases.values(), each) === rowKey(aliases.values(), entry);
+    const moot = outbox
+      .entries()
+      .filter((each) => entry.action === 'remove' && each.order < entry.order && sameRow(each));
+    await outbox.drop([...moot, entry], ({ settling }) =>
       shared ? { settling: [...settling, { ...entry, state: 'waiting' }] } : {},
     );
   }

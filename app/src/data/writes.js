@@ -43,19 +43,16 @@ export function createWrites({ store, view, outbox, photos, newId, now }) {
     const { collection, rowId, action, body } = write;
     const before = rowOf(collection, rowId);
     const earlier = entriesOf(collection, rowId);
-    const [first] = earlier;
-    let [entry, replaced] = [outbox.entryFor(write), []];
-
-    if (first?.state === 'refused') {
-      entry = { ...entry, id: first.id, order: first.order };
-      replaced = earlier.slice(1);
-      if (action === 'update') {
-        entry.body = Object.assign({}, ...earlier.map((each) => each.body), body);
-        if (first.action === 'create') entry.action = 'create';
-      }
+    const refused = earlier[0]?.state === 'refused';
+    const entry = outbox.entryFor(write);
+    if (refused && action === 'update') {
+      entry.body = Object.assign({}, ...earlier.map((each) => each.body), body);
+      if (earlier[0].action === 'create') entry.action = 'create';
     }
-    await outbox.put([entry, ...uploadsFor(body, before)]);
-    if (replaced.length > 0) await outbox.drop(replaced);
+    // Overwriting them all at once leaves no older value to be sent after a crash here.
+    const entries = refused ? earlier.map(({ id, order }) => ({ ...entry, id, order })) : [entry];
+    await outbox.put([...entries, ...uploadsFor(body, before)]);
+    if (entries.length > 1) await outbox.drop(entries.slice(1));
     await dropUnusedUploads(photoKeysOf(before));
     return rowOf(collection, rowId);
   }

@@ -206,6 +206,19 @@ describe('Any other 4xx', () => {
     assert.equal((await onServer(ann, '/brews'))[0].bagId, null);
   });
 
+  test('a delete is not held up by a refused edit before it', async () => {
+    const { ann, phone, client } = await annWithPhone();
+    const { id } = await client.create('recipes', RECIPE);
+    await phone.idle();
+    await phone.setOnline(false);
+    await client.update('recipes', id, { doseG: 18 });
+    await client.remove('recipes', id);
+    await phone.idle();
+    phone.failNext(refusal);
+    await phone.setOnline(true);
+    assert.deepEqual([await onServer(ann, '/recipes'), client.unsent()], [[], []]);
+  });
+
   test('an edit of a row that another device deleted stays, and Retry saves it again', async () => {
     const { ann, phone, client } = await annWithPhone();
     const { id } = await client.create('recipes', RECIPE);
