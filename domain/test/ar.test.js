@@ -1,9 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { bearingBetween, cameraHeading, compassPoint, turnBetween } from '../src/ar/heading.js';
+import { bearingBetween, cameraHeading, compassPoint } from '../src/ar/heading.js';
 import { sightingsAhead, sightingsFrom, stackInRows } from '../src/ar/layout.js';
 import { radians } from '../src/common/geo.js';
+import { turnBetween } from '../src/flavor/polar.js';
+import { byDistanceFrom } from '../src/shops/search.js';
 
 const assertFaces = (actual, expected) =>
   assert.ok(Math.abs(turnBetween(actual, expected)) < 0.01, `${actual} is not ${expected}`);
@@ -49,9 +51,10 @@ test('Android’s angles for a phone tilted past upright, and landscape, face th
 });
 
 test('only cafés within 500 m are sighted, nearest first', () => {
-  const north = (id, metres) => ({ id, lat: metres / 111_195, lng: 0 });
+  const north = (id, metres) => ({ id, name: id, lat: metres / 111_195, lng: 0 });
   const shops = [north('far', 501), north('edge', 499), north('behind', -40)];
-  const sightings = sightingsFrom({ lat: 0, lng: 0 }, shops);
+  const here = { lat: 0, lng: 0 };
+  const sightings = sightingsFrom(here, byDistanceFrom(here, shops));
   const ids = (list) => list.map(({ shop }) => shop.id);
   assert.deepEqual(ids(sightings), ['behind', 'edge']);
   assert.deepEqual(ids(sightingsAhead(sightings, 340)), ['edge']);

@@ -1,18 +1,16 @@
-import { metresBetween } from '../common/geo.js';
-import { bearingBetween, turnBetween } from './heading.js';
+import { turnBetween } from '../flavor/polar.js';
+import { bearingBetween } from './heading.js';
 
 export const AR_RADIUS_M = 500;
 
 /** The slice of the compass that the screen's width stands for. */
 export const VIEW_DEGREES = 60;
 
-/** The shops within reach as `{shop, metres, bearing}`, nearest first. */
+/** The shops within reach as `{shop, bearing}`. `shops` come nearest first, with `distanceM`. */
 export const sightingsFrom = (position, shops) =>
   shops
-    .map((shop) => ({ shop, metres: metresBetween(position, shop) }))
-    .filter(({ metres }) => metres <= AR_RADIUS_M)
-    .sort((a, b) => a.metres - b.metres)
-    .map((sighting) => ({ ...sighting, bearing: bearingBetween(position, sighting.shop) }));
+    .filter(({ distanceM }) => distanceM <= AR_RADIUS_M)
+    .map((shop) => ({ shop, bearing: bearingBetween(position, shop) }));
 
 /**
  * Gives each sighting, nearest first, the lowest `row` in which its card covers no other, or null

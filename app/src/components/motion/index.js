@@ -1,1 +1,2 @@
 export { FlavorWheel } from './FlavorWheel';
+export { ArCards } from './ArCards';

@@ -1,1 +1,8 @@
-export const routes = [];
+export const routes = [
+  {
+    name: 'AR',
+    path: 'look-around',
+    title: 'Look around',
+    getComponent: () => require('./ArView').ArView,
+  },
+];

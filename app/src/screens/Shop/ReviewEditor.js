@@ -29,6 +29,8 @@ function ReviewForm({ shopId, shop, navigation }) {
   const [stored, store] = useReviewDraft(shopId);
   // Switching advanced mode on is no draft by itself, but the form has to remember it.
   const [edited, setEdited] = useState(null);
+  // With the device's storage full, leaving has to ask first after all.
+  const [isStored, setIsStored] = useState(true);
   const [resumed, setResumed] = useState(Boolean(stored));
   const [triedToSave, setTriedToSave] = useState(false);
   const deleteReview = useDeleteReview(shopId);
@@ -39,7 +41,7 @@ function ReviewForm({ shopId, shop, navigation }) {
   function change(fields) {
     const next = { ...draft, ...fields };
     setEdited(next);
-    store(differsFrom(opened, next) ? next : undefined);
+    store(differsFrom(opened, next) ? next : undefined).then(setIsStored);
   }
 
   async function save() {
@@ -66,6 +68,7 @@ function ReviewForm({ shopId, shop, navigation }) {
   return (
     <FormScreen
       title={review ? 'Edit review' : 'Write review'}
+      dirty={!isStored}
       onSave={save}
       onDelete={review && (async () => (await deleteReview()) && backToShop())}
       deleteLabel="Delete review"
