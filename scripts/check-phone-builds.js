@@ -1,5 +1,6 @@
 // Exports the iOS and Android bundles, and runs the config plugins on a copy. Needs no platform SDK.
-import { cpSync, mkdtempSync, rmSync, symlinkSync } from 'node:fs';
+import assert from 'node:assert/strict';
+import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { basename, join } from 'node:path';
 import { expo } from './lib/expo.js';
@@ -28,3 +29,20 @@ cpSync(inProject('app'), copy, {
 });
 symlinkSync(inProject('node_modules'), join(scratch, 'node_modules'));
 expo(['prebuild', '--no-install'], { cwd: copy, env: { CI: '1' } });
+
+const generated = (file) => readFileSync(join(copy, file), 'utf8');
+const infoPlist = generated('ios/CoffeeGuide/Info.plist');
+const granted = generated('android/app/src/main/AndroidManifest.xml').replace(
+  /<[^>]*tools:node="remove"[^>]*>/g,
+  '',
+);
+
+for (const use of ['Camera', 'LocationWhenInUse', 'Motion', 'PhotoLibrary']) {
+  assert.match(infoPlist, new RegExp(`NS${use}UsageDescription`));
+}
+assert.doesNotMatch(infoPlist, /Microphone|LocationAlways|FaceID|UIBackgroundModes/);
+assert.doesNotMatch(generated('ios/CoffeeGuide/CoffeeGuide.entitlements'), /aps-environment/);
+assert.match(granted, /permission\.CAMERA/);
+assert.doesNotMatch(granted, /RECORD_AUDIO|BACKGROUND_LOCATION|FOREGROUND_SERVICE/);
+assert.match(generated('android/gradle.properties'), /AsyncStorage_db_size_in_MB=\d{3}/);
+console.log('Both phone bundles export, and the native projects ask only for what the app uses.');

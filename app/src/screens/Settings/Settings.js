@@ -42,7 +42,7 @@ export function Settings({ navigation }) {
           onPress={editProfile}
         />
       </Section>
-      <Section title="Tasting and brewing">
+      <Section>
         <SyncNotice sync={user.sync} onEdit={editProfile} />
         <SwitchRow
           label="Start in advanced mode"

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { gramsLeft } from '@coffee-guide/domain/brewing/gramsLeft';
 import { dayLabel } from '@coffee-guide/domain/common/days';
+import { countOf } from '@coffee-guide/domain/common/text';
 import { daysSinceRoast, mostTasted, sameCoffeeAgain } from '@coffee-guide/domain/shelf/rules';
 import { client } from '../../client';
 import { BagBrewHistory } from '../../components/brewing/BagBrewHistory';
@@ -9,7 +10,9 @@ import { Button } from '../../components/Button';
 import { DetailScreen } from '../../components/DetailScreen';
 import { Facts } from '../../components/Facts';
 import { FlavorPills } from '../../components/flavor/FlavorPills';
+import { flavorColor } from '../../components/flavor/palette';
 import { TasteFit } from '../../components/flavor/TasteFit';
+import { usePrintedNotes } from '../../components/flavor/useWheelIdOf';
 import { IconButton } from '../../components/IconButton';
 import { toast, toastError } from '../../components/Overlays';
 import { Photo } from '../../components/photo/Photo';
@@ -21,7 +24,7 @@ import { Text } from '../../components/Text';
 import { useAction } from '../../hooks/useAction';
 import { useRow } from '../../hooks/useRow';
 import { useToday } from '../../hooks/useToday';
-import { radius, tagColors } from '../../theme';
+import { colors, radius, tagColors } from '../../theme';
 import { AgeBadge } from './AgeBadge';
 import { MissingBag } from './MissingBag';
 import { useBrewsByBag } from './useBrewsByBag';
@@ -36,12 +39,11 @@ function BagFacts({ bag, brews, today }) {
   };
   return (
     <Facts
-      columns={2}
       facts={[
         {
-          label: 'Days since roast',
-          value: daysSinceRoast(bag, today),
-          note: `Roasted ${roasted}`,
+          label: 'Since roast',
+          value: roasted && countOf(daysSinceRoast(bag, today), 'day'),
+          note: roasted,
         },
         {
           label: 'Brew count',
@@ -49,8 +51,6 @@ function BagFacts({ bag, brews, today }) {
           note: bag.openedDate && `Opened ${dayLabel(bag.openedDate, today)}`,
         },
         left,
-        { label: 'Origin', value: bag.origin },
-        { label: 'Process', value: bag.process },
       ].filter(Boolean)}
     />
   );
@@ -60,6 +60,7 @@ export function BagDetail({ route, navigation }) {
   const bag = useRow('bags', route.params.bagId);
   const brews = useBrewsByBag()(route.params.bagId);
   const today = useToday();
+  const onWheel = usePrintedNotes(bag?.tastingNotes);
   const again = useAction(async () => {
     const { id } = await client.create('bags', sameCoffeeAgain(bag));
     toast('A new bag of this coffee is on your shelf');
@@ -70,6 +71,8 @@ export function BagDetail({ route, navigation }) {
   const change = (changes) => client.update('bags', bag.id, changes).catch(toastError);
   const edit = () => navigation.navigate('BagEditor', { bagId: bag.id });
   const active = bag.status === 'active';
+  const colorOf = (note) =>
+    onWheel.filter(({ label }) => label === note).map(({ id }) => flavorColor(id))[0];
   const tasted = mostTasted(brews);
 
   return (
@@ -98,6 +101,16 @@ export function BagDetail({ route, navigation }) {
         {bag.roaster ? <Text tone="muted">{bag.roaster}</Text> : null}
         <Wrap>
           {!active && <Pill color={tagColors.grey}>Finished</Pill>}
+          {bag.origin ? (
+            <Pill icon="public" color={colors.tint}>
+              {bag.origin}
+            </Pill>
+          ) : null}
+          {bag.process ? (
+            <Pill icon="water-drop" color={colors.tint}>
+              {bag.process}
+            </Pill>
+          ) : null}
           <AgeBadge bag={bag} today={today} />
         </Wrap>
         {bag.photoKey ? (
@@ -121,7 +134,9 @@ export function BagDetail({ route, navigation }) {
         <Section title="On the bag">
           <Wrap>
             {bag.tastingNotes.map((note, index) => (
-              <Pill key={index}>{note}</Pill>
+              <Pill key={index} color={colorOf(note)}>
+                {note}
+              </Pill>
             ))}
           </Wrap>
           <TasteFit printedNotes={bag.tastingNotes} />
