@@ -2,13 +2,19 @@
 
 const permissionStatus = () => navigator.permissions?.query({ name: 'geolocation' });
 
+// Safari and Firefox go on reporting `prompt` after a yes that lasts for the visit.
+let wasGranted = false;
+
 export function watchLocation({ ask, precise, onPosition, onProblem }) {
   let [stopped, watchId, permission] = [false, null, null];
 
   function watch() {
     navigator.geolocation.clearWatch(watchId);
     watchId = navigator.geolocation.watchPosition(
-      ({ coords }) => onPosition({ lat: coords.latitude, lng: coords.longitude }),
+      ({ coords }) => {
+        wasGranted = true;
+        onPosition({ lat: coords.latitude, lng: coords.longitude });
+      },
       (error) => onProblem(error.code === error.PERMISSION_DENIED ? 'denied' : 'unavailable'),
       { enableHighAccuracy: precise, maximumAge: 0 },
     );
@@ -18,7 +24,7 @@ export function watchLocation({ ask, precise, onPosition, onProblem }) {
     permission = await permissionStatus();
     if (stopped) return;
     permission?.addEventListener('change', watch);
-    const allowed = !permission || permission.state === 'granted';
+    const allowed = wasGranted || !permission || permission.state === 'granted';
     // A browser's question can be left unanswered, and the app must not wait for it.
     if (!allowed) onProblem('denied');
     if (allowed || ask) watch();

@@ -89,6 +89,7 @@ export function AddShop({ navigation, route: { params } }) {
               onCameraChange={setMoved}
               onRecentre={() => setMoved(null)}
               located={Boolean(position)}
+              mapHeight={size.height}
             />
           )}
         </MapCanvas>

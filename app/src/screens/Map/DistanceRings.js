@@ -1,27 +1,52 @@
 import { StyleSheet, View } from 'react-native';
+import { radians } from '@coffee-guide/domain/common/geo';
 import { distanceText } from '@coffee-guide/domain/shops/distance';
 import { metresPerPoint, offsetOf } from '@coffee-guide/domain/shops/mercator';
 import { Text } from '../../components/Text';
-import { colors, radius, space } from '../../theme';
+import { colors, radius } from '../../theme';
+import { overlap } from './pinLayout';
 
 const RING_METRES = [10_000, 5000, 3000, 2000, 1000, 500, 200, 100, 50, 20];
 const SMALLEST_RING = 44;
 const LARGEST_RING = 1600;
-const LABEL_WIDTH = 80;
+const TINTED_UP_TO = 600;
+const LABEL = { width: 56, height: 16 };
+const LABEL_BEARINGS = [0, 30, -30, 60, -60, 180, 150, -150, 90, -90];
+// A pin with its name.
+const PIN_AND_NAME = { width: 64, height: 56 };
 
-/** The rings worth drawing at this zoom, widest first, as `{metres, points, x, y}` from the view's middle. */
-export function ringsOf(centre, camera) {
+/** Wide rings fade, so that the ground is the same pale colour at every zoom. */
+const tintOf = (points) =>
+  `rgba(77, 171, 247, ${Math.max(0, 0.1 * (1 - points / TINTED_UP_TO)).toFixed(3)})`;
+
+/** The first spot on a ring that is in view and under no pin. */
+const labelSpot = ({ x, y }, points, pins, { width, height }) =>
+  LABEL_BEARINGS.map((bearing) => ({
+    x: x + points * Math.sin(radians(bearing)),
+    y: y - points * Math.cos(radians(bearing)),
+    ...LABEL,
+  })).find(
+    (label) =>
+      overlap(label, {
+        x: width / 2,
+        y: height / 2,
+        width: width - 2 * LABEL.width,
+        height: height - 2 * LABEL.height,
+      }) && !pins.some((pin) => overlap(label, pin)),
+  );
+
+export function DistanceRings({ centre, camera, size, markers }) {
   const scale = metresPerPoint({ lat: centre.lat, zoom: camera.zoom });
-  const offset = offsetOf(centre, camera);
-  return RING_METRES.map((metres) => ({ metres, points: metres / scale, ...offset })).filter(
+  const rings = RING_METRES.map((metres) => ({ metres, points: metres / scale })).filter(
     ({ points }) => points >= SMALLEST_RING && points <= LARGEST_RING,
   );
-}
+  function inView(place) {
+    const { x, y } = offsetOf(place, camera);
+    return { x: x + size.width / 2, y: y + size.height / 2 };
+  }
+  const { x, y } = inView(centre);
+  const pins = markers.map((marker) => ({ ...inView(marker), ...PIN_AND_NAME }));
 
-export function DistanceRings({ centre, camera, size }) {
-  const rings = ringsOf(centre, camera);
-  if (rings.length === 0) return null;
-  const [x, y] = [rings[0].x + size.width / 2, rings[0].y + size.height / 2];
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.backdrop]}>
       {rings.map(({ metres, points }) => (
@@ -35,40 +60,47 @@ export function DistanceRings({ centre, camera, size }) {
               width: 2 * points,
               height: 2 * points,
               borderRadius: points,
+              backgroundColor: tintOf(points),
             },
           ]}
         />
       ))}
       <View style={[styles.axis, { left: x - 0.5, width: 1, height: size.height }]} />
       <View style={[styles.axis, { top: y - 0.5, height: 1, width: size.width }]} />
-      {rings.map(({ metres, points }) => (
-        <View
-          key={metres}
-          style={[styles.label, { left: x - LABEL_WIDTH / 2, top: y - points - space.sm }]}
-        >
-          <Text variant="caption" tone="primary" maxFontSizeMultiplier={1.2} style={styles.words}>
-            {distanceText(metres)}
-          </Text>
-        </View>
-      ))}
+      <Label x={x} y={LABEL.height} words="N" />
+      {rings.map(({ metres, points }) => {
+        const spot = labelSpot({ x, y }, points, [...pins, { x, y: LABEL.height, ...LABEL }], size);
+        return spot && <Label key={metres} {...spot} words={distanceText(metres)} />;
+      })}
+    </View>
+  );
+}
+
+function Label({ x, y, words }) {
+  return (
+    <View style={[styles.label, { left: x - LABEL.width / 2, top: y - LABEL.height / 2 }]}>
+      <Text
+        variant="caption"
+        tone="primary"
+        numberOfLines={1}
+        allowFontScaling={false}
+        style={styles.words}
+      >
+        {words}
+      </Text>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   backdrop: { pointerEvents: 'none' },
-  ring: {
-    position: 'absolute',
-    borderWidth: 1,
-    borderColor: `${colors.accent}66`,
-    backgroundColor: `${colors.accent}0F`,
-  },
+  ring: { position: 'absolute', borderWidth: 1, borderColor: `${colors.accent}66` },
   axis: { position: 'absolute', backgroundColor: `${colors.accent}33` },
-  label: { position: 'absolute', width: LABEL_WIDTH, alignItems: 'center' },
+  label: { position: 'absolute', width: LABEL.width, alignItems: 'center' },
   words: {
     paddingHorizontal: 6,
     borderRadius: radius.sm,
     overflow: 'hidden',
-    backgroundColor: colors.page,
+    backgroundColor: colors.surface,
   },
 });

@@ -3,17 +3,20 @@ import { cameraOn, MAX_ZOOM, MIN_ZOOM } from '@coffee-guide/domain/shops/mercato
 import { IconButton } from '../../components/IconButton';
 import { colors, radius, space } from '../../theme';
 
+const SHORT_MAP = 340;
+
 export const FLOATING = {
   backgroundColor: colors.page,
   borderRadius: radius.md,
   boxShadow: '0 1px 5px rgba(0, 0, 0, 0.22)',
 };
 
-export function MapButtons({ camera, onCameraChange, onRecentre, located }) {
+export function MapButtons({ camera, onCameraChange, onRecentre, located, mapHeight }) {
+  const direction = mapHeight < SHORT_MAP && styles.sideBySide;
   const zoomBy = (steps) => onCameraChange(cameraOn(camera, camera.zoom + steps));
   return (
-    <View style={styles.corner}>
-      <View style={FLOATING}>
+    <View style={[styles.corner, direction]}>
+      <View style={[FLOATING, direction]}>
         <IconButton
           icon="add"
           label="Zoom in"
@@ -41,4 +44,5 @@ export function MapButtons({ camera, onCameraChange, onRecentre, located }) {
 
 const styles = StyleSheet.create({
   corner: { position: 'absolute', right: space.md, bottom: space.xl, gap: space.sm },
+  sideBySide: { flexDirection: 'row' },
 });

@@ -59,5 +59,10 @@ export function MapCanvas({ size, onSize, ringsAround, style, children, ...view 
 }
 
 const styles = StyleSheet.create({
-  canvas: { overflow: 'hidden', backgroundColor: colors.surface },
+  canvas: {
+    overflow: 'hidden',
+    borderTopWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.surface,
+  },
 });

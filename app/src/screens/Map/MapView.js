@@ -61,8 +61,13 @@ export function MapView({
     [found, hidden],
   );
   const framing = useMemo(
-    () => centre && cameraOn(centre, firstZoom(shops, centre, size)),
-    [shops, centre, size],
+    () =>
+      centre &&
+      cameraOn(
+        centre,
+        firstZoom(found.matches.length ? found.matches : found.mightFit, centre, size),
+      ),
+    [found, centre, size],
   );
   const camera = moved ?? framing;
 
@@ -109,6 +114,7 @@ export function MapView({
             onCameraChange={onMove}
             onRecentre={onRecentre}
             located={Boolean(position)}
+            mapHeight={size.height}
           />
         )}
         {moved && centre && metresBetween(moved, centre) > SEARCH_AGAIN_M && (

@@ -11,7 +11,9 @@ export function PlainMap({ camera, size, markers, ringsAround, onCameraChange })
   const { dragging, handlers } = useMapGestures(camera, onCameraChange);
   return (
     <View {...handlers} style={[StyleSheet.absoluteFill, styles.ground]}>
-      {ringsAround && <DistanceRings centre={ringsAround} camera={camera} size={size} />}
+      {ringsAround && (
+        <DistanceRings centre={ringsAround} camera={camera} size={size} markers={markers} />
+      )}
       {markers.map((marker) => {
         const { x, y } = offsetOf(marker, camera);
         const transform = [

@@ -35,7 +35,10 @@ export const ShopRow = memo(function ShopRow({ shop, now, onPress }) {
   return (
     <Row
       title={shop.name}
-      subtitle={joined([distanceText(shop.distanceM), syncLabel(shop.sync) ?? openText(shop, now)])}
+      subtitle={joined([
+        distanceText(shop.distanceM),
+        syncLabel(shop.sync) ?? openText(shop, now) ?? 'Hours unknown',
+      ])}
       leading={<Picture rating={shop.rating} open={open} />}
       tinted={open}
       dots={traits.map(({ color }) => color)}

@@ -3,7 +3,8 @@ import { isOpen } from '@coffee-guide/domain/shops/hours';
 import { isInView, offsetOf } from '@coffee-guide/domain/shops/mercator';
 import { MARKER_BOX, NAME_HEIGHT, PIN_SIZE } from './Pins';
 
-const CLUSTER_RADIUS = 48;
+const CLUSTER_RADIUS = 44;
+const MOST_IN_A_NAMED_GROUP = 4;
 const WHOLE_WORLD = [-180, -90, 180, 90];
 const AVERAGE_LETTER_WIDTH = 6;
 
@@ -38,10 +39,13 @@ export function groupShops(shops, zoom, now) {
   });
 }
 
-const overlap = (a, b) =>
+export const overlap = (a, b) =>
   Math.abs(a.x - b.x) < (a.width + b.width) / 2 && Math.abs(a.y - b.y) < (a.height + b.height) / 2;
 
-/** The groups in or near the view. A lone shop is `named` if its name covers no pin or other name. */
+const shortened = (name) =>
+  name.length > 14 ? `${[...name].slice(0, 12).join('').trim()}…` : name;
+
+/** The groups in or near the view. A small one has a `name` where that covers no pin or other name. */
 export function groupsInView(groups, camera, size, keptClear = []) {
   const visible = groups.filter((group) => isInView(group, camera, size, MARKER_BOX.width / 2));
   const pinBox = (place) => ({
@@ -52,12 +56,15 @@ export function groupsInView(groups, camera, size, keptClear = []) {
   const taken = [...visible, ...keptClear].map(pinBox);
 
   return visible.map((group, index) => {
-    if (group.shops.length > 1) return group;
+    const { shops } = group;
+    if (shops.length > MOST_IN_A_NAMED_GROUP) return group;
+    const name =
+      shops.length > 1 ? `${shortened(shops[0].name)} +${shops.length - 1}` : shops[0].name;
     const { x, y } = taken[index];
-    const width = Math.min(MARKER_BOX.width, group.shops[0].name.length * AVERAGE_LETTER_WIDTH + 8);
-    const name = { x, y: y + PIN_SIZE / 2 + NAME_HEIGHT / 2 + 2, width, height: NAME_HEIGHT };
-    if (taken.some((box) => overlap(box, name))) return group;
-    taken.push(name);
-    return { ...group, named: true };
+    const width = Math.min(MARKER_BOX.width, name.length * AVERAGE_LETTER_WIDTH + 8);
+    const nameBox = { x, y: y + PIN_SIZE / 2 + NAME_HEIGHT / 2 + 2, width, height: NAME_HEIGHT };
+    if (taken.some((box) => overlap(box, nameBox))) return group;
+    taken.push(nameBox);
+    return { ...group, name };
   });
 }

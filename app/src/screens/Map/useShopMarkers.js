@@ -7,7 +7,7 @@ import { ClusterPin, ShopPin, YouAreHere } from './Pins';
 const STATE_WORDS = { true: 'open', false: 'closed' };
 const spoken = (...parts) => parts.filter(Boolean).join(', ');
 
-function pinFor({ id, shops, named, openCount, bestRating }, now, { onShop, onCluster }) {
+function pinFor({ id, shops, name: shownName, openCount, bestRating }, now, { onShop, onCluster }) {
   if (shops.length > 1) {
     const label = spoken(
       countOf(shops.length, 'café'),
@@ -18,6 +18,7 @@ function pinFor({ id, shops, named, openCount, bestRating }, now, { onShop, onCl
       <ClusterPin
         id={id}
         label={label}
+        name={shownName}
         count={shops.length}
         anyOpen={openCount > 0}
         bestRating={bestRating}
@@ -37,7 +38,7 @@ function pinFor({ id, shops, named, openCount, bestRating }, now, { onShop, onCl
     <ShopPin
       id={id}
       label={label}
-      name={named && name}
+      name={shownName}
       open={open}
       rating={rating}
       doubtful={Boolean(reason)}
