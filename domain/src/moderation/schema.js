@@ -28,9 +28,10 @@ export const queuedReport = report.extend({
   target: z.object({
     title: z.string(),
     text: z.string(),
-    authorName: z.string(),
+    authorName: z.string().nullable(),
     photoKeys: z.array(z.string()),
     hidden: z.boolean(),
+    deleted: z.boolean(),
   }),
 });
 

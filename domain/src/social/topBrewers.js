@@ -8,11 +8,13 @@ const GRID_STEPS_A_DEGREE = 100;
 const GRID_SLACK_M = 800;
 const onGrid = (degrees) => Math.round(degrees * GRID_STEPS_A_DEGREE) / GRID_STEPS_A_DEGREE;
 
+export const coarsely = ({ lat, lng }) => ({ lat: onGrid(lat), lng: onGrid(lng) });
+
 export const brewsCountFrom = (now) =>
   new Date(now.getTime() - TOP_BREWERS.days * 86_400_000).toISOString();
 
 export const livesNear = (position, { homeLat, homeLng }) =>
-  metresBetween(position, { lat: onGrid(homeLat), lng: onGrid(homeLng) }) <= TOP_BREWERS.radiusM;
+  metresBetween(position, coarsely({ lat: homeLat, lng: homeLng })) <= TOP_BREWERS.radiusM;
 
 /** The box that holds every home that passes `livesNear`. */
 export const homesBox = (position) => boundsAround(position, TOP_BREWERS.radiusM + GRID_SLACK_M);

@@ -1,6 +1,6 @@
 import { HOUSE_AUTHOR, readingMinutes } from '@coffee-guide/domain/hub/rules';
 import { lock } from '../db/lock.js';
-import { forbidden } from '../http/refusals.js';
+import { forbidden, invalid } from '../http/refusals.js';
 
 export const selectPosts = (db) =>
   db
@@ -13,13 +13,16 @@ export const selectPosts = (db) =>
 export const findPost = (db, id) =>
   selectPosts(db).select('bodyMarkdown').where('posts.id', '=', id).executeTakeFirst();
 
-export const lockPost = (trx, id) => lock(trx, `post:${id}`);
+const lockPost = (trx, id) => lock(trx, `post:${id}`);
 
 /** Creates or replaces the author's post. Editing lifts no hide and keeps the first publishing date. */
 export async function savePost(trx, { id, authorId, input, now }) {
   await lockPost(trx, id);
   const before = await findPost(trx, id);
   if (before && before.authorId !== authorId) throw forbidden('Only its author can change a post');
+  if (before?.status === 'hidden' && input.status === 'draft') {
+    throw invalid({ status: 'A hidden post cannot go back to being a draft' });
+  }
 
   const updatedAt = now.toISOString();
   const fields = {
@@ -38,12 +41,13 @@ export async function savePost(trx, { id, authorId, input, now }) {
   return findPost(trx, id);
 }
 
+/** A draft is neither hidden nor restored, so that no verdict can show or publish one. */
 export async function setPostHidden(trx, id, hidden) {
   await lockPost(trx, id);
-  const update = trx.updateTable('posts').where('id', '=', id);
-  await (
-    hidden
-      ? update.set({ status: 'hidden' })
-      : update.set({ status: 'published' }).where('status', '=', 'hidden')
-  ).execute();
+  await trx
+    .updateTable('posts')
+    .set({ status: hidden ? 'hidden' : 'published' })
+    .where('id', '=', id)
+    .where('status', '!=', 'draft')
+    .execute();
 }

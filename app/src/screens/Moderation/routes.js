@@ -1,1 +1,14 @@
-export const routes = [];
+export const routes = [
+  {
+    name: 'Report',
+    path: 'report/:targetType/:targetId',
+    title: 'Report',
+    getComponent: () => require('./Report').Report,
+  },
+  {
+    name: 'Moderation',
+    path: 'moderation',
+    title: 'Moderation',
+    getComponent: () => require('./Moderation').Moderation,
+  },
+];

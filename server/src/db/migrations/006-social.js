@@ -13,6 +13,7 @@ export async function up(db) {
   await addIndex(db, 'follows', ['followerId', 'status', 'followeeId']);
   await addIndex(db, 'follows', ['followeeId', 'status', 'createdAt', 'followerId']);
   await addIndex(db, 'users', ['searchName', 'id']);
+  await addIndex(db, 'reviews', ['userId', 'status', 'createdAt', 'id']);
 
   // The tally behind top brewers: see users/recentBrews.js.
   await db.schema

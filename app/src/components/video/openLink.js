@@ -1,0 +1,5 @@
+import { Linking } from 'react-native';
+import { toast } from '../Overlays';
+
+export const openLink = (url) =>
+  Linking.openURL(url).catch(() => toast('No app on this device can open that link.'));

@@ -1,0 +1,93 @@
+import { whenLabel } from '@coffee-guide/domain/common/days';
+import { canPublish, TOPICS } from '@coffee-guide/domain/hub/rules';
+import { client } from '../../client';
+import { Button } from '../../components/Button';
+import { DetailScreen } from '../../components/DetailScreen';
+import { IconButton } from '../../components/IconButton';
+import { lazyComponent } from '../../components/lazyComponent';
+import { Notice } from '../../components/Notice';
+import { toast } from '../../components/Overlays';
+import { Pill, Wrap } from '../../components/Pill';
+import { Section } from '../../components/Section';
+import { Text } from '../../components/Text';
+import { VideoPlayer } from '../../components/video/VideoPlayer';
+import { useAction } from '../../hooks/useAction';
+import { useUser } from '../../hooks/useUser';
+import { colors } from '../../theme';
+import { lengthOf, TOPIC_LOOKS } from './PostRow';
+import { PostPlaceholder, usePost } from './usePost';
+
+const Markdown = lazyComponent(async () => (await import('./Markdown')).Markdown);
+
+function PublishButton({ post }) {
+  const publish = useAction(async () => {
+    await client.api.put(`/posts/${post.id}`, { ...post, status: 'published' });
+    await client.refresh('/posts');
+    toast('Published');
+  });
+  return (
+    <>
+      {publish.error && <Notice kind="error">{publish.error}</Notice>}
+      <Button busy={publish.busy} onPress={publish.run}>
+        Publish
+      </Button>
+    </>
+  );
+}
+
+export function Post({ navigation, route }) {
+  const user = useUser();
+  const { data: post, ...read } = usePost(route.params.postId);
+  if (!post) return <PostPlaceholder {...read} />;
+
+  const isOwn = post.authorId === user?.id;
+  const action = isOwn ? (
+    <IconButton
+      icon="edit"
+      label="Edit post"
+      onPress={() => navigation.navigate('PostEditor', { postId: post.id })}
+    />
+  ) : (
+    <IconButton
+      icon="outlined-flag"
+      label="Report post"
+      onPress={() => navigation.navigate('Report', { targetType: 'post', targetId: post.id })}
+    />
+  );
+  // A starter article is as old as the server, which says nothing about the article.
+  const when = post.authorId && post.publishedAt && whenLabel(post.publishedAt, new Date());
+
+  return (
+    <DetailScreen
+      actions={action}
+      footer={post.status === 'draft' && canPublish(user) && <PublishButton post={post} />}
+    >
+      <Section>
+        {post.status === 'draft' && (
+          <Notice icon="edit-note">This is a draft. Only you can see it.</Notice>
+        )}
+        {post.status === 'hidden' && (
+          <Notice kind="warning">A moderator has hidden this post from the Hub.</Notice>
+        )}
+        <Text role="heading" variant="title">
+          {post.title}
+        </Text>
+        <Text variant="small" tone="muted">
+          {[post.authorName, when, lengthOf(post)].filter(Boolean).join(' · ')}
+        </Text>
+        <Wrap>
+          <Pill color={TOPIC_LOOKS[post.topic].color}>{TOPICS[post.topic]}</Pill>
+          {post.authorId && (
+            <Pill color={colors.tint} tone="primary" icon="verified">
+              Verified expert
+            </Pill>
+          )}
+        </Wrap>
+      </Section>
+      <Section style={{ paddingTop: 0 }}>
+        {post.videoUrl && <VideoPlayer url={post.videoUrl} title={post.title} />}
+        {post.bodyMarkdown ? <Markdown>{post.bodyMarkdown}</Markdown> : null}
+      </Section>
+    </DetailScreen>
+  );
+}

@@ -1,0 +1,116 @@
+import { whenLabel } from '@coffee-guide/domain/common/days';
+import { canModerate, casesOf } from '@coffee-guide/domain/moderation/rules';
+import { useState } from 'react';
+import { EmptyState } from '../../components/EmptyState';
+import { List } from '../../components/List';
+import { NeedsConnection } from '../../components/NeedsConnection';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { TopTabs } from '../../components/TopTabs';
+import { usePaged } from '../../hooks/usePaged';
+import { useUser } from '../../hooks/useUser';
+import { Case } from './Case';
+import { ReportCase } from './ReportCase';
+
+const TABS = [
+  { value: 'open', label: 'Reports' },
+  { value: 'applications', label: 'Applications' },
+  { value: 'resolved', label: 'Resolved' },
+];
+
+const NO_REPORTS = {
+  open: {
+    icon: 'task-alt',
+    title: 'No open reports',
+    message: 'New ones appear here as they come in.',
+  },
+  resolved: {
+    icon: 'history',
+    title: 'Nothing resolved yet',
+    message: 'Once you decide on a report, you can change your mind here.',
+  },
+};
+
+const EXPERT_CHOICES = [
+  {
+    label: 'Verify',
+    kind: 'tonal',
+    body: { expertStatus: 'verified' },
+    done: 'Verified as an expert',
+  },
+  {
+    label: 'Reject',
+    kind: 'outline',
+    body: { expertStatus: 'rejected' },
+    done: 'Application rejected',
+  },
+];
+
+// Other people's hidden words and credentials are not kept on the device.
+const UNKEPT = { persist: false };
+
+function Reports({ status }) {
+  const reports = usePaged('/reports', { params: { status }, ...UNKEPT });
+  return (
+    <List
+      {...reports}
+      items={casesOf(reports.items)}
+      renderRow={(item) => <ReportCase key={item.id} {...item} />}
+      empty={<EmptyState {...NO_REPORTS[status]} />}
+    />
+  );
+}
+
+function Applications() {
+  const applications = usePaged('/experts/applications', UNKEPT);
+  return (
+    <List
+      {...applications}
+      keyOf={({ userId }) => userId}
+      renderRow={({ userId, displayName, credentials, createdAt }) => (
+        <Case
+          key={userId}
+          title={displayName}
+          path={`/experts/applications/${userId}`}
+          choices={EXPERT_CHOICES}
+        >
+          <Text variant="caption" tone="muted">
+            {whenLabel(createdAt, new Date())}
+          </Text>
+          <Text variant="small" selectable>
+            {credentials}
+          </Text>
+        </Case>
+      )}
+      empty={
+        <EmptyState
+          icon="verified"
+          title="No applications"
+          message="Members who ask to write for the Hub appear here."
+        />
+      }
+    />
+  );
+}
+
+export function Moderation() {
+  const user = useUser();
+  const [tab, setTab] = useState('open');
+  return (
+    <Screen title="Moderation">
+      {canModerate(user) ? (
+        <>
+          <TopTabs tabs={TABS} value={tab} onChange={setTab} />
+          <NeedsConnection banner>Moderating needs a connection.</NeedsConnection>
+          {tab === 'applications' ? <Applications /> : <Reports key={tab} status={tab} />}
+        </>
+      ) : (
+        <EmptyState
+          icon="lock-outline"
+          title="For moderators only"
+          message="If something needs their attention, use Report on it."
+        />
+      )}
+    </Screen>
+  );
+}

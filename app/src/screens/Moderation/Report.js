@@ -1,0 +1,70 @@
+import { MAX_REPORT_REASON, reportInput } from '@coffee-guide/domain/moderation/schema';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm, useWatch } from 'react-hook-form';
+import { client } from '../../client';
+import { Choice } from '../../components/Chip';
+import { Field } from '../../components/Field';
+import { FormScreen } from '../../components/FormScreen';
+import { toast } from '../../components/Overlays';
+import { FormText } from '../../components/TextField';
+import { useOnline } from '../../hooks/useOnline';
+
+const COMMON_REASONS = [
+  'Spam or advertising',
+  'Abusive or hateful',
+  'False or misleading',
+  'Off topic',
+].map((reason) => ({ value: reason, label: reason }));
+
+export function Report({ navigation, route }) {
+  const { targetType, targetId } = route.params;
+  const online = useOnline();
+  const form = useForm({
+    resolver: zodResolver(reportInput.pick({ reason: true })),
+    defaultValues: { reason: '' },
+  });
+  const reason = useWatch({ control: form.control, name: 'reason' });
+  const chosen = COMMON_REASONS.find(({ value }) => reason.startsWith(value))?.value;
+
+  // Choosing a reason keeps whatever was typed after the last one.
+  function choose(value) {
+    const typed = chosen ? reason.slice(chosen.length) : reason && `. ${reason}`;
+    form.setValue('reason', value + typed, { shouldDirty: true, shouldValidate: true });
+  }
+
+  async function send(input) {
+    await client.create('reports', { ...input, targetType, targetId });
+    toast(
+      online
+        ? 'Thanks. A moderator will look at it.'
+        : 'Saved. It will be sent when you are back online.',
+    );
+    navigation.goBack();
+  }
+
+  return (
+    <FormScreen
+      title={`Report this ${targetType}`}
+      form={form}
+      onSave={send}
+      saveLabel="Send report"
+    >
+      <Field label="What is wrong with it?">
+        <Choice
+          label="What is wrong with it?"
+          options={COMMON_REASONS}
+          value={chosen}
+          onChange={choose}
+        />
+      </Field>
+      <FormText
+        form={form}
+        name="reason"
+        label="Reason"
+        hint="Only moderators see this. The author is not told who reported it."
+        counter={MAX_REPORT_REASON}
+        multiline
+      />
+    </FormScreen>
+  );
+}

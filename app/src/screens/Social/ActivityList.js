@@ -1,0 +1,68 @@
+import { methodOf } from '@coffee-guide/domain/brewing/methods';
+import { whenLabel } from '@coffee-guide/domain/common/days';
+import { flavorName } from '@coffee-guide/domain/flavor/wheel';
+import { useNavigation } from '@react-navigation/native';
+import { BagThumb } from '../../components/BagThumb';
+import { MethodThumb } from '../../components/brewing/MethodIcon';
+import { flavorDots } from '../../components/flavor/palette';
+import { List } from '../../components/List';
+import { Row } from '../../components/Row';
+import { Text } from '../../components/Text';
+import { Thumb } from '../../components/Thumb';
+
+const DESCRIPTIONS = {
+  review: ({ shopName, vibe, quality, service, text }) => ({
+    title: shopName,
+    did: 'Reviewed',
+    rating: (vibe + quality + service) / 3,
+    words: text,
+    leading: <Thumb icon="storefront" />,
+  }),
+  brew: ({ methodId, bagName, rating, notes, flavorNotes }) => ({
+    title: [methodOf(methodId)?.name, bagName].filter(Boolean).join(' · ') || 'A cup of coffee',
+    did: 'Brewed',
+    rating,
+    words: [flavorNotes.map(flavorName).join(', '), notes].filter(Boolean).join('. '),
+    dots: flavorDots(flavorNotes),
+    leading: <MethodThumb methodId={methodId} />,
+  }),
+  bag: ({ name, roaster, origin, rating, photoKey }) => ({
+    title: name,
+    did: 'Added to the shelf',
+    rating,
+    words: [roaster, origin].filter(Boolean).join(' · '),
+    leading: <BagThumb bag={{ name, photoKey }} />,
+  }),
+};
+
+function ActivityRow({ item, named }) {
+  const navigation = useNavigation();
+  const { did, words, ...row } = DESCRIPTIONS[item.kind](item);
+  const openShop = () => navigation.navigate('ShopDetail', { shopId: item.shopId });
+  const openPerson = () => navigation.navigate('UserProfile', { userId: item.userId });
+  return (
+    <Row
+      {...row}
+      lines={2}
+      subtitle={`${named ? `${did} by ${item.displayName}` : did} · ${whenLabel(item.at, new Date())}`}
+      onPress={item.kind === 'review' ? openShop : named ? openPerson : undefined}
+    >
+      {words ? (
+        <Text variant="small" numberOfLines={3}>
+          {words}
+        </Text>
+      ) : null}
+    </Row>
+  );
+}
+
+/** A List of reviews, brews and bags. With `named`, each says whose it is. */
+export function ActivityList({ named, ...list }) {
+  return (
+    <List
+      {...list}
+      keyOf={({ kind, id }) => kind + id}
+      renderRow={(item) => <ActivityRow item={item} named={named} />}
+    />
+  );
+}

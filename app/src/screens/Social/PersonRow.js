@@ -1,0 +1,27 @@
+import { useNavigation } from '@react-navigation/native';
+import { Avatar } from '../../components/Avatar';
+import { Row } from '../../components/Row';
+import { syncLabel } from '../../components/SyncNotice';
+import { useUser } from '../../hooks/useUser';
+import { FollowButton, useFollow } from './FollowButton';
+
+export const aboutPerson = ({ isExpert, homeCity }) =>
+  [isExpert && 'Verified expert', homeCity ?? 'Followers only'].filter(Boolean).join(' · ');
+
+/** Ends in a Follow button, unless given another `action`. */
+export function PersonRow({ person, subtitle = aboutPerson(person), action }) {
+  const navigation = useNavigation();
+  const isSelf = useUser()?.id === person.id;
+  const { sync } = useFollow(person);
+  return (
+    <Row
+      title={isSelf ? `${person.displayName} (you)` : person.displayName}
+      lines={2}
+      subtitle={sync && sync.state !== 'waiting' ? syncLabel(sync) : subtitle}
+      leading={<Avatar name={person.displayName} size={44} />}
+      tinted={isSelf}
+      action={action ?? (!isSelf && <FollowButton person={person} />)}
+      onPress={() => navigation.navigate('UserProfile', { userId: person.id })}
+    />
+  );
+}

@@ -1,0 +1,44 @@
+import { coarsely, TOP_BREWERS } from '@coffee-guide/domain/social/topBrewers';
+import { EmptyState } from '../../components/EmptyState';
+import { List } from '../../components/List';
+import { Section } from '../../components/Section';
+import { Text } from '../../components/Text';
+import { usePosition } from '../../hooks/usePosition';
+import { useRemote } from '../../hooks/useRemote';
+import { useUser } from '../../hooks/useUser';
+import { PersonRow } from './PersonRow';
+
+const { radiusM, minBrews, days } = TOP_BREWERS;
+
+export function TopBrewers() {
+  const user = useUser();
+  const { position } = usePosition();
+  const { data, ...read } = useRemote('/top-brewers', {
+    params: position ? coarsely(position) : {},
+    keepPrevious: true,
+    cacheAs: 'top-brewers',
+  });
+  const place = position ? 'you' : user?.homeCity;
+  const advice =
+    user?.privacy === 'public'
+      ? 'Keep logging your brews to be the first.'
+      : 'To take part, make your profile public in Settings.';
+
+  return (
+    <List
+      {...read}
+      items={data?.items}
+      header={
+        <Section title="Top brewers near you">
+          <Text variant="small" tone="muted">
+            {`Public profiles within ${radiusM / 1000} km of ${place}, with ${minBrews} or more brews in the last ${days} days.`}
+          </Text>
+        </Section>
+      }
+      renderRow={(person, index) => (
+        <PersonRow person={person} subtitle={`No. ${index + 1} · ${person.brewCount} brews`} />
+      )}
+      empty={<EmptyState icon="emoji-events" title="Nobody here yet" message={advice} />}
+    />
+  );
+}

@@ -1,0 +1,94 @@
+import { StyleSheet, View } from 'react-native';
+import { Avatar } from '../../components/Avatar';
+import { EmptyState } from '../../components/EmptyState';
+import { Facts } from '../../components/Facts';
+import { UserFingerprint } from '../../components/flavor/UserFingerprint';
+import { Screen } from '../../components/Screen';
+import { ScreenPlaceholder } from '../../components/ScreenPlaceholder';
+import { Section } from '../../components/Section';
+import { SyncNotice } from '../../components/SyncNotice';
+import { Text } from '../../components/Text';
+import { usePaged } from '../../hooks/usePaged';
+import { useRemote } from '../../hooks/useRemote';
+import { useUser } from '../../hooks/useUser';
+import { space } from '../../theme';
+import { ActivityList } from './ActivityList';
+import { FollowButton, useFollow } from './FollowButton';
+import { aboutPerson } from './PersonRow';
+
+const STATS = { brews: 'Brews', bags: 'Bags', reviews: 'Reviews', followers: 'Followers' };
+
+function Profile({ person, refresh }) {
+  const isSelf = useUser()?.id === person.id;
+  const { status, sync } = useFollow(person);
+  const activity = usePaged(person.visible ? `/users/${person.id}/activity` : null);
+  const empty = person.visible
+    ? { icon: 'coffee', title: 'Nothing yet', message: 'Reviews, brews and bags will show here.' }
+    : {
+        icon: 'lock-outline',
+        title: 'For followers only',
+        message:
+          status === 'none'
+            ? `Ask to follow ${person.displayName} to see their brews and bags.`
+            : `You will see their brews and bags once ${person.displayName} accepts.`,
+      };
+
+  return (
+    <ActivityList
+      {...activity}
+      refresh={() => Promise.all([refresh(), person.visible && activity.refresh()])}
+      empty={<EmptyState {...empty} />}
+      header={
+        <>
+          <Section>
+            <View style={styles.portrait}>
+              <Avatar name={person.displayName} size={80} />
+              <Text role="heading" variant="title" center>
+                {person.displayName}
+              </Text>
+              <Text variant="small" tone="muted" center>
+                {aboutPerson(person)}
+              </Text>
+            </View>
+            {!isSelf && <FollowButton person={person} />}
+            <SyncNotice sync={sync} />
+            {person.stats && (
+              <Facts
+                columns={2}
+                facts={Object.entries(STATS).map(([name, label]) => ({
+                  label,
+                  value: person.stats[name],
+                }))}
+              />
+            )}
+          </Section>
+          {person.visible && (
+            <Section flush>
+              <UserFingerprint userId={person.id} name={person.displayName} />
+            </Section>
+          )}
+          {activity.items.length > 0 && <Section title="Recent" style={styles.lastHeading} />}
+        </>
+      }
+    />
+  );
+}
+
+export function UserProfile({ route }) {
+  const { data: person, ...read } = useRemote(`/users/${encodeURIComponent(route.params.userId)}`);
+  return person ? (
+    <Screen>
+      <Profile key={person.id} person={person} refresh={read.refresh} />
+    </Screen>
+  ) : (
+    <ScreenPlaceholder
+      {...read}
+      gone={{ title: 'This person has left', message: 'Their account no longer exists.' }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  portrait: { alignItems: 'center', gap: space.xs, marginBottom: space.sm },
+  lastHeading: { paddingBottom: 0 },
+});

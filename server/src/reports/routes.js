@@ -1,0 +1,74 @@
+import { listOf } from '@coffee-guide/domain/common/fields';
+import {
+  queuedReport,
+  report,
+  reportInput,
+  reportStatus,
+  reportTarget,
+  verdict,
+} from '@coffee-guide/domain/moderation/schema';
+import { pageOf, pageQuery } from '../db/paging.js';
+import { decideCase, fileReport } from './store.js';
+import { loadTargets } from './targets.js';
+
+const moderators = { role: 'moderator' };
+
+export default async function reportRoutes(app) {
+  const { db, events } = app;
+
+  async function tellFeeds({ targetType, targetId }, { authorId }, hidden) {
+    if (targetType !== 'review') return;
+    await events.publish('activity', {
+      kind: 'review',
+      id: targetId,
+      userId: authorId,
+      removed: hidden,
+    });
+  }
+
+  app.post(
+    '/reports',
+    { schema: { body: reportInput, response: { 200: report } } },
+    async ({ user, body }) => {
+      const outcome = await db
+        .transaction()
+        .execute((trx) => fileReport(trx, { ...body, reporterId: user.id, now: app.now() }));
+      if (outcome.hid) await tellFeeds(body, outcome.target, true);
+      if (outcome.filed) await events.publish('moderation-changed');
+      return outcome.report;
+    },
+  );
+
+  app.get(
+    '/reports',
+    {
+      config: moderators,
+      schema: {
+        querystring: pageQuery.extend({ status: reportStatus.default('open') }),
+        response: { 200: listOf(queuedReport) },
+      },
+    },
+    async ({ query }) => {
+      const reports = db.selectFrom('reports').selectAll().where('status', '=', query.status);
+      const page = await pageOf(reports, { ...query, by: ['createdAt', 'id'] });
+      const targetOf = await loadTargets(db, page.items);
+      return { ...page, items: page.items.map((item) => ({ ...item, target: targetOf(item) })) };
+    },
+  );
+
+  app.put(
+    '/moderation/:targetType/:targetId',
+    {
+      config: moderators,
+      schema: { params: reportTarget, body: verdict, response: { 200: verdict } },
+    },
+    async ({ params, body }) => {
+      const target = await db
+        .transaction()
+        .execute((trx) => decideCase(trx, { ...params, ...body, now: app.now() }));
+      if (target.hidden !== body.hidden) await tellFeeds(params, target, body.hidden);
+      await events.publish('moderation-changed');
+      return body;
+    },
+  );
+}

@@ -1,0 +1,60 @@
+import { randomUUID } from 'node:crypto';
+import { hidesPendingModeration } from '@coffee-guide/domain/moderation/rules';
+import { lock } from '../db/lock.js';
+import { invalid, notFound } from '../http/refusals.js';
+import { findTarget, setTargetHidden } from './targets.js';
+
+/** Reports and verdicts on one thing take turns, so that simultaneous ones count each other. */
+async function openCase(trx, ref) {
+  await lock(trx, `reports:${ref.targetType}:${ref.targetId}`);
+  const reports = trx
+    .selectFrom('reports')
+    .selectAll()
+    .where((eb) => eb.and(ref));
+  return { target: await findTarget(trx, ref), reports: await reports.execute() };
+}
+
+/**
+ * Gives `{report, target, filed, hid}`. A person's second report of one thing changes nothing,
+ * unless it was edited after a moderator had dealt with their first.
+ */
+export async function fileReport(trx, { reporterId, reason, now, ...ref }) {
+  const { target, reports } = await openCase(trx, ref);
+  const earlier = reports.find((report) => report.reporterId === reporterId);
+  const editedSince = earlier?.status === 'resolved' && target.updatedAt > earlier.resolvedAt;
+  if (earlier && !editedSince) return { report: earlier, target, filed: false, hid: false };
+  if (target.deleted) throw notFound(`That ${ref.targetType}`);
+  if (target.authorId === reporterId) {
+    throw invalid({ targetId: `You cannot report your own ${ref.targetType}` });
+  }
+
+  // A deleted account's report does not count, or one person could sign up three times over.
+  const others = reports.filter((report) => report.status === 'open' && report.reporterId);
+  const hid = !target.hidden && hidesPendingModeration(ref.targetType, others.length + 1);
+  if (hid) await setTargetHidden(trx, ref, true);
+
+  const fields = { reason, status: 'open', createdAt: now.toISOString(), resolvedAt: null };
+  const report = await trx
+    .insertInto('reports')
+    .values({ id: randomUUID(), ...ref, reporterId, targetAuthorId: target.authorId, ...fields })
+    .onConflict((conflict) =>
+      conflict.columns(['targetType', 'targetId', 'reporterId']).doUpdateSet(fields),
+    )
+    .returningAll()
+    .executeTakeFirst();
+  return { report, target, filed: true, hid };
+}
+
+/** Hides or restores a reported thing and resolves its open reports. Gives it as it was before. */
+export async function decideCase(trx, { hidden, now, ...ref }) {
+  const { target, reports } = await openCase(trx, ref);
+  // Its reports are the only way to find a hidden thing again.
+  if (reports.length === 0) throw notFound(`A report of that ${ref.targetType}`);
+  await setTargetHidden(trx, ref, hidden);
+  await trx
+    .updateTable('reports')
+    .set({ status: 'resolved', resolvedAt: now.toISOString() })
+    .where((eb) => eb.and({ ...ref, status: 'open' }))
+    .execute();
+  return target;
+}
