@@ -11,6 +11,8 @@ import {
   test,
 } from './support/index.js';
 
+import { whenKeptForOffline } from './support/offline.js';
+
 const exactly = (page, text) => shown(page, text, { exact: true });
 
 test('Acceptance check 4: brewing a recipe linked to a bag takes its brew count from 0 to 1', async ({
@@ -145,7 +147,7 @@ test.describe('with no network', () => {
   }) => {
     test.setTimeout(400_000);
     const ann = await signIn(page, server);
-    await page.waitForFunction(() => navigator.serviceWorker.controller);
+    await whenKeptForOffline(page);
     await context.setOffline(true);
     await openTab(page, 'Brew');
 

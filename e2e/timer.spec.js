@@ -38,6 +38,7 @@ test('the timer follows the clock, outlives the app and logs the time that it ra
   await moveTo(20);
   await expect(timer(page)).toHaveText('0:25');
   await expect(shown(page, 'Pour to 50 g')).toBeVisible();
+  await expect(shown(page, '≈ 20 g by now')).toBeVisible();
   await checkScreen(page, 'session-pour');
 
   await page.goto('about:blank');

@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 const CHANNEL = 'brew-timer';
 let lastChange = Promise.resolve();
 
-/** Asks only the first time. Android 13 shows its prompt only once a channel exists. */
+/** Asks while the system still lets it. Android 13 shows its prompt only once a channel exists. */
 export async function askToRemind() {
   if (Platform.OS === 'android') {
     await Notifications.setNotificationChannelAsync(CHANNEL, {
@@ -12,8 +12,9 @@ export async function askToRemind() {
       importance: Notifications.AndroidImportance.HIGH,
     });
   }
-  const { status } = await Notifications.getPermissionsAsync();
-  if (status === 'undetermined') await Notifications.requestPermissionsAsync();
+  // Android reports "denied" before it has ever asked, so the status cannot decide this.
+  const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+  if (!granted && canAskAgain) await Notifications.requestPermissionsAsync();
 }
 
 async function replaceAll(reminders) {

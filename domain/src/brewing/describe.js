@@ -40,8 +40,8 @@ export const valuesLine = (row, units) =>
     row.doseG != null && row.waterG != null && ratioLabel(row),
     row.tempC != null && units.temperature.label(row.tempC),
     row.grinderSetting != null
-      ? `setting ${row.grinderSetting}`
-      : row.grindLevel != null && `grind ${row.grindLevel}`,
+      ? `setting\u00a0${row.grinderSetting}`
+      : row.grindLevel != null && `grind\u00a0${row.grindLevel}`,
   ]
     .filter(Boolean)
     .join(' · ');

@@ -14,7 +14,13 @@ import phin from './guides/phin.js';
 import siphon from './guides/siphon.js';
 import v60 from './guides/v60.js';
 
-const USUAL = { waterLabel: 'Water', pourVerb: 'Pour to', icePerWater: 0, timesShotOnly: false };
+const USUAL = {
+  waterLabel: 'Water',
+  pourVerb: 'Pour to',
+  icePerWater: 0,
+  timesShotOnly: false,
+  pacedPours: false,
+};
 
 export const METHODS = [
   v60,

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { methodOf } from './methods.js';
 import { roundTo } from './numbers.js';
 import { brewFromPlan, firstTimedStep } from './plan.js';
 import { MAX_BREW_SECONDS, MAX_STEP_SECONDS, recipeInput, stepInput } from './schema.js';
@@ -9,6 +10,7 @@ import { stepName } from './steps.js';
 
 const LEAD_IN_MS = 3000;
 const LONG_STEP_SECONDS = 60;
+const PACED_POUR_SECONDS = 10;
 
 export const sessionSchema = z.object({
   id: z.string(),
@@ -72,6 +74,14 @@ export function readSession(session, now) {
     leftSec: steps[index].seconds - Math.floor(inStepMs / 1000),
     progress: Math.min(1, inStepMs / stepMs),
   };
+}
+
+/** What the scale should read partway through an even pour, to 5 g. Null where pace does not matter. */
+export function paceOf({ methodId }, { scaleG, addsG, seconds }, progress) {
+  if (!methodOf(methodId).pacedPours || !addsG || seconds < PACED_POUR_SECONDS || progress >= 1)
+    return null;
+  const grams = Math.floor((scaleG - addsG * (1 - progress)) / 5) * 5;
+  return Math.max(grams, roundTo(scaleG - addsG, 2)) || null;
 }
 
 export const pause = (session, now) => ({

@@ -6,6 +6,7 @@ import { stepInput } from '../../src/brewing/schema.js';
 import {
   brewFromSession,
   finish,
+  paceOf,
   pause,
   readSession,
   remindersFor,
@@ -137,4 +138,11 @@ test('a cold brew left for longer logs the steep that it really had', () => {
     brewFromSession(finish(skip(cold, at(seconds)), at(seconds + 30))).steepSec;
   assert.equal(steepAfter(60 + 15 * 3600), 15 * 3600);
   assert.equal(steepAfter(70), 12 * 3600);
+});
+
+test('a pour-over says what the scale should read partway through a pour', () => {
+  const pour = { scaleG: 300, addsG: 240, seconds: 30 };
+  const chemex = (progress) => paceOf({ methodId: 'chemex' }, pour, progress);
+  assert.deepEqual([0, 0.26, 0.5, 1].map(chemex), [60, 120, 180, null]);
+  assert.equal(paceOf({ methodId: 'espresso' }, pour, 0.5), null);
 });

@@ -79,9 +79,9 @@ export function RatingChart({ brews }) {
       </Svg>
       <View style={styles.axis}>
         {[
-          whenLabel(brews[0].brewedAt, now),
+          `#1 · ${whenLabel(brews[0].brewedAt, now)}`,
           averaged ? 'Averaged' : '',
-          whenLabel(brews.at(-1).brewedAt, now),
+          `#${brews.length} · ${whenLabel(brews.at(-1).brewedAt, now)}`,
         ].map((label, index) => (
           <Text key={index} variant="caption" tone="muted">
             {label}

@@ -4,7 +4,7 @@ import { useLocal } from '../../hooks/useLocal';
 
 const SESSIONS = z.array(sessionSchema);
 
-/** This device's timers, running or waiting to be logged. Each write resolves once it is stored. */
+/** This device's timers, running or waiting to be logged. A change shows at once, and is then stored. */
 export function useSessions() {
   const [sessions, setSessions] = useLocal('brew-sessions', SESSIONS, []);
   return {

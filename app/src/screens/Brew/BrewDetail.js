@@ -1,6 +1,7 @@
 import { brewName } from '@coffee-guide/domain/brewing/describe';
+import { timeOfDay } from '@coffee-guide/domain/brewing/duration';
 import { methodOf } from '@coffee-guide/domain/brewing/methods';
-import { recipeChangesFor } from '@coffee-guide/domain/brewing/plan';
+import { recipeChangesFor, VALUE_FIELDS } from '@coffee-guide/domain/brewing/plan';
 import { whenLabel } from '@coffee-guide/domain/common/days';
 import { StyleSheet, View } from 'react-native';
 import { client } from '../../client';
@@ -61,13 +62,8 @@ export function BrewDetail({ route, navigation }) {
   if (!brew) return <Missing what="brew" />;
 
   const edit = () => navigation.navigate('BrewEditor', { brewId: brew.id });
-  const time = new Date(brew.brewedAt).toLocaleTimeString([], {
-    hour: 'numeric',
-    minute: '2-digit',
-  });
-  const measured = ['doseG', 'waterG', 'tempC', 'grindLevel', 'grinderSetting', 'timeSec'].some(
-    (field) => brew[field] != null,
-  );
+
+  const measured = [...VALUE_FIELDS, 'timeSec'].some((field) => brew[field] != null);
 
   return (
     <DetailScreen
@@ -86,7 +82,7 @@ export function BrewDetail({ route, navigation }) {
         size={88}
         methodId={brew.methodId}
         title={methodOf(brew.methodId)?.name ?? brewName(brew)}
-        subtitle={`${whenLabel(brew.brewedAt, new Date())}, ${time}`}
+        subtitle={`${whenLabel(brew.brewedAt, new Date())}, ${timeOfDay(brew.brewedAt)}`}
       >
         <View style={styles.verdict}>
           <Stars value={brew.rating} size={24} />

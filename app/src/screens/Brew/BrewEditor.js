@@ -17,7 +17,7 @@ import { Field, FieldPair } from '../../components/Field';
 import { CuppingField } from '../../components/flavor/CuppingField';
 import { FlavorNotesField } from '../../components/flavor/FlavorNotesField';
 import { FormScreen } from '../../components/FormScreen';
-import { confirm, toastError } from '../../components/Overlays';
+import { confirm } from '../../components/Overlays';
 import { PickerField } from '../../components/PickerField';
 import { StarInput } from '../../components/Stars';
 import { SwitchRow } from '../../components/SwitchRow';
@@ -190,7 +190,7 @@ function LogBrew({ sessionId, bagId, navigation }) {
   async function save(brew) {
     // The brew takes its session's id, so one timer can never be logged twice.
     const { id } = await client.create('brews', { ...brew, id: sessionId });
-    if (session) remove(sessionId).catch(toastError);
+    if (session) remove(sessionId);
     navigation.replace('BrewDetail', { brewId: id });
   }
 

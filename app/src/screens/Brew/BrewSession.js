@@ -1,17 +1,17 @@
-import { durationText } from '@coffee-guide/domain/brewing/duration';
+import { durationText, timeOfDay } from '@coffee-guide/domain/brewing/duration';
 import { methodOf } from '@coffee-guide/domain/brewing/methods';
-import { finish } from '@coffee-guide/domain/brewing/session';
+import { finish, paceOf } from '@coffee-guide/domain/brewing/session';
 import { scheduleOf, stepName } from '@coffee-guide/domain/brewing/steps';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Platform, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import * as z from 'zod';
 import { ActionBar } from '../../components/ActionBar';
 import { useSessions } from '../../components/brewing/useSessions';
 import { useUnits } from '../../components/brewing/useUnits';
-import { Button } from '../../components/Button';
+
 import { IconButton } from '../../components/IconButton';
-import { confirm, toastError } from '../../components/Overlays';
+import { confirm } from '../../components/Overlays';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { KeepAwake } from '../../device/keepAwake';
@@ -29,11 +29,7 @@ const UNATTENDED_SECONDS = 20 * 60;
 const SHORT_WINDOW = 700;
 const MUTED = z.boolean();
 
-const timeOfDayIn = (seconds) =>
-  new Date(Date.now() + seconds * 1000).toLocaleTimeString([], {
-    hour: 'numeric',
-    minute: '2-digit',
-  });
+const timeOfDayIn = (seconds) => timeOfDay(Date.now() + seconds * 1000);
 
 function Progress({ count, index }) {
   return (
@@ -66,12 +62,13 @@ function RunningSession({ session, navigation }) {
   const [step, next] = schedule.slice(index);
   const pourText = ({ scaleG }) =>
     `${methodOf(session.plan.methodId).pourVerb} ${weight.label(scaleG)}`;
+  const paceG = paceOf(session.plan, step, state.progress);
   const unattended = leftSec > UNATTENDED_SECONDS;
   const short = height < SHORT_WINDOW;
-  const move = (how) => change(session.id, how).catch(toastError);
+  const move = (how) => change(session.id, how);
 
   let rest = step.scaleG ? `${weight.label(step.scaleG)} so far` : 'No water yet';
-  if (unattended && state.phase === 'running') rest = `Until ${timeOfDayIn(leftSec)}`;
+  if (unattended && state.phase === 'running') rest = `Come back at ${timeOfDayIn(leftSec)}`;
 
   async function finishEarly() {
     if (
@@ -94,7 +91,7 @@ function RunningSession({ session, navigation }) {
     )
       return;
     navigation.goBack();
-    remove(session.id).catch(toastError);
+    remove(session.id);
   }
 
   const actions = (
@@ -102,8 +99,9 @@ function RunningSession({ session, navigation }) {
       <IconButton
         icon={muted ? 'volume-off' : 'volume-up'}
         label={muted ? 'Unmute' : 'Mute'}
-        onPress={() => setMuted(!muted).catch(toastError)}
+        onPress={() => setMuted(!muted)}
       />
+      <IconButton icon="flag" label="Finish early" onPress={finishEarly} />
       <IconButton icon="delete-outline" label="Discard this brew" onPress={discard} />
     </>
   );
@@ -132,6 +130,8 @@ function RunningSession({ session, navigation }) {
             tone={step.addsG ? 'primary' : 'muted'}
             center
             maxFontSizeMultiplier={1.1}
+            adjustsFontSizeToFit
+            numberOfLines={Platform.OS === 'web' ? undefined : 1}
             style={[short ? styles.smallTarget : styles.target, !step.addsG && styles.resting]}
           >
             {step.addsG ? pourText(step) : rest}
@@ -141,15 +141,11 @@ function RunningSession({ session, navigation }) {
           state={state}
           size={Math.min(width - 96, height * (short ? 0.3 : 0.33), 320)}
           pouring={step.addsG > 0}
+          pace={paceG && weight.label(paceG)}
         />
         <Text variant={short ? 'small' : 'body'} center style={[styles.words, styles.instruction]}>
           {step.text}
         </Text>
-        {!state.isLast && (
-          <Button kind="text" onPress={finishEarly}>
-            Finish early
-          </Button>
-        )}
       </ScrollView>
       <ActionBar>
         <View accessible style={styles.next}>
@@ -196,10 +192,10 @@ const styles = StyleSheet.create({
   page: {
     flexGrow: 1,
     alignItems: 'center',
-    justifyContent: 'space-between',
+    justifyContent: 'space-evenly',
     gap: space.sm,
     paddingHorizontal: space.xl,
-    paddingTop: space.md,
+    paddingTop: space.sm,
   },
   words: { alignSelf: 'stretch' },
   step: { fontSize: 32, lineHeight: 42 },

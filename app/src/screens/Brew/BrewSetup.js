@@ -76,8 +76,8 @@ function Setup({ source, navigation }) {
     const id = newId();
     if (remindersFor(startSession(id, plan, 0), 0).length > 0)
       await askToRemind().catch(toastError);
-    // If storage is full the timer still runs; it only cannot outlive the app.
-    add(startSession(id, plan, Date.now())).catch(toastError);
+
+    add(startSession(id, plan, Date.now()));
     navigation.replace('BrewSession', { sessionId: id });
   });
 

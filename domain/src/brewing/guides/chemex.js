@@ -12,6 +12,7 @@ export default {
   grindLevel: 5,
   grindFeel: 'like coarse sand',
   holdsG: 900,
+  pacedPours: true,
   equipment: ['Chemex, six-cup or larger', 'Chemex bonded paper', 'Kettle', 'Scale', 'Spoon'],
   preparation: [
     'Open the folded paper into a cone with three layers on one side and one on the other. The three layers go against the spout, where they keep an air channel open.',

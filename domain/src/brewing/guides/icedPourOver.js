@@ -14,6 +14,7 @@ export default {
   holdsG: 600,
   waterLabel: 'Hot water',
   icePerWater: 2 / 3,
+  pacedPours: true,
   equipment: [
     'V60 or any cone dripper',
     'Paper filter',

@@ -12,6 +12,7 @@ export default {
   grindLevel: 4,
   grindFeel: 'like table salt',
   holdsG: 550,
+  pacedPours: true,
   equipment: [
     'Kalita Wave 185',
     'Wave filter of the same size',

@@ -12,6 +12,7 @@ export default {
   grindLevel: 5,
   grindFeel: 'like coarse sand',
   holdsG: 450,
+  pacedPours: true,
   equipment: [
     'Origami dripper and its holder',
     'Cone paper',

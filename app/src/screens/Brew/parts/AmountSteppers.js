@@ -18,6 +18,7 @@ export function AmountSteppers({ plan, onChange }) {
   const units = useFormUnits();
   const method = methodOf(plan.methodId);
   const [draft, setDraft] = useState(() => ({ ...valuesDraft(plan, units), lockedTo: method }));
+  const [focused, setFocused] = useState(null);
   const { errors } = readValues(draft, units);
 
   function change(next) {
@@ -44,12 +45,20 @@ export function AmountSteppers({ plan, onChange }) {
             {name}
           </Text>
           {nudge(field, -1, 'remove', `Less ${name.toLowerCase()}`)}
-          <View style={[styles.box, errors[field] && styles.invalid]}>
+          <View
+            style={[
+              styles.box,
+              field === focused && styles.focused,
+              errors[field] && styles.invalid,
+            ]}
+          >
             <TextInput
               aria-label={name}
               aria-invalid={Boolean(errors[field])}
               inputMode="decimal"
               selectTextOnFocus
+              onFocus={() => setFocused(field)}
+              onBlur={() => setFocused(null)}
               maxLength={10}
               maxFontSizeMultiplier={1.3}
               value={draft[field].text}
@@ -84,6 +93,7 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     borderRadius: radius.sm,
   },
+  focused: { borderColor: colors.primary, boxShadow: `0 0 0 1px ${colors.primary}` },
   invalid: { borderColor: colors.error },
   input: {
     flex: 1,
@@ -94,6 +104,8 @@ const styles = StyleSheet.create({
     fontFamily: type.heading.fontFamily,
     fontSize: type.heading.fontSize,
     color: colors.text,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
   },
   error: { textAlign: 'right' },
 });

@@ -22,7 +22,6 @@ export function Controls({ state, waitsForTap, onMove, onDone }) {
   let [main, side] = [toggle, next];
   if (state.isLast) [main, side] = [done, toggle];
   else if (waitsForTap) [main, side] = [next, toggle];
-  const { label, ...mainButton } = main;
 
   return (
     <View style={styles.controls}>
@@ -35,8 +34,8 @@ export function Controls({ state, waitsForTap, onMove, onDone }) {
         onPress={() => onMove(stepBack)}
         style={styles.side}
       />
-      <Button {...mainButton} style={styles.main}>
-        {label}
+      <Button {...main} style={styles.main}>
+        {main === next ? 'Next' : main.label}
       </Button>
       <IconButton filled size={30} {...side} style={styles.side} />
     </View>

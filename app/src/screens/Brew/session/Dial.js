@@ -9,17 +9,18 @@ const RADIUS = 46.5;
 const AROUND = 2 * Math.PI * RADIUS;
 const RING = { cx: 50, cy: 50, r: RADIUS, strokeWidth: 6 };
 
-function captionOf({ phase, leftSec }) {
+function captionOf({ phase, leftSec }, pace) {
   if (phase === 'leadIn') return 'Get ready';
   if (phase === 'paused') return 'Paused';
+  if (pace) return `≈ ${pace} by now`;
   return leftSec < 0 ? 'Running over' : 'Left in step';
 }
 
 /** The step's progress ring around its time left. It is sized in points, so it ignores the text size. */
-export function Dial({ state, size, pouring }) {
+export function Dial({ state, size, pouring, pace }) {
   const { phase, leadInSec, leftSec, elapsedSec, progress } = state;
   const time = phase === 'leadIn' ? String(leadInSec) : timeLeftText(leftSec);
-  const fontSize = size * Math.min(0.31, 1.45 / time.length);
+  const fontSize = size * Math.min(0.31, 1.35 / time.length);
   let color = pouring ? colors.primary : colors.accent;
   if (leftSec <= 0) color = colors.success;
   if (phase === 'paused') color = colors.border;
@@ -38,8 +39,8 @@ export function Dial({ state, size, pouring }) {
           />
         )}
       </Svg>
-      <Text tone="muted" allowFontScaling={false}>
-        {captionOf(state)}
+      <Text variant={size < 200 ? 'small' : 'body'} tone="muted" allowFontScaling={false}>
+        {captionOf(state, pace)}
       </Text>
       <Text
         role="timer"
@@ -49,7 +50,12 @@ export function Dial({ state, size, pouring }) {
       >
         {time}
       </Text>
-      <Text variant="heading" tone="muted" allowFontScaling={false} style={styles.digits}>
+      <Text
+        variant={size < 200 ? 'small' : 'heading'}
+        tone="muted"
+        allowFontScaling={false}
+        style={styles.digits}
+      >
         Total {clockText(elapsedSec)}
       </Text>
     </View>

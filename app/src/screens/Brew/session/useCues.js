@@ -1,13 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { vibrate } from '../../../device/haptics';
+import { playSound } from '../../../device/sound';
 
 // A cue that the device refuses is not worth a message: the screen shows the same thing.
-const play = (cue) =>
-  Promise.allSettled([
-    import('../../../device/sound').then(({ playSound }) => playSound(cue)),
-    vibrate(cue),
-  ]);
+const play = (cue) => Promise.allSettled([playSound(cue), vibrate(cue)]);
 
 function momentOf({ phase, leadInSec, index, leftSec }) {
   if (phase === 'leadIn') return `tick ${leadInSec}`;
