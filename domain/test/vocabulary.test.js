@@ -3,6 +3,7 @@ import { existsSync, readFileSync } from 'node:fs';
 import { test } from 'node:test';
 import { FLAVORS } from '../src/flavor/wheel.js';
 import { countriesIn } from '../src/vocabulary/countries.js';
+import { processesIn } from '../src/vocabulary/processes.js';
 import { knownNotes, wheelIdOf } from '../src/vocabulary/tastingNotes.js';
 
 const PRINTED_NOTES = new URL('../../../shared/data/coffee/note-terms.tsv', import.meta.url);
@@ -51,4 +52,10 @@ test('an origin text gives its countries in English, once each', () => {
   ]);
   assert.deepEqual(countriesIn('El Salvador & Costa-Rica'), ['El Salvador', 'Costa Rica']);
   assert.deepEqual(countriesIn('House blend'), []);
+});
+
+test('a process text gives its processes in English', () => {
+  assert.deepEqual(processesIn('anaeróbico LAVADO'), ['Anaerobic', 'Washed']);
+  assert.deepEqual(processesIn('Semi-washed, pulped natural'), ['Semi-washed', 'Pulped natural']);
+  assert.deepEqual(processesIn('Koji'), []);
 });

@@ -46,6 +46,9 @@ export function useCamera(isActive) {
     requestPermission().then(answered, answered);
   }, [requestPermission]);
 
+  // A view that is mounted again starts a new session.
+  if (!isActive && session === 'ready') setSession('starting');
+
   useEffect(() => {
     if (device || !hasPermission || session !== 'starting') return;
     const timer = setTimeout(() => setSession('unavailable'), DEVICE_SEARCH_MS);
@@ -69,6 +72,7 @@ export function useCamera(isActive) {
         outputs: [photoOutput],
         isActive: isActive && isInForeground,
         onStarted: () => setSession('ready'),
+        onStopped: () => setSession((now) => (now === 'ready' ? 'starting' : now)),
         // Once it runs, errors are about one request, such as a torch that was overruled.
         onError: () => setSession((now) => (now === 'ready' ? now : 'unavailable')),
       },

@@ -31,6 +31,7 @@ export function useCamera(isActive) {
       },
     );
     return () => {
+      settle({ status: 'starting' });
       isWanted = false;
       opening.then((opened) => opened && stop(opened));
     };

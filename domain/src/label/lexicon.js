@@ -1,16 +1,12 @@
 import { distance } from 'fastest-levenshtein';
 import { CAPTIONS } from '../vocabulary/captions.js';
-import { COUNTRY_SPELLINGS } from '../vocabulary/countries.js';
+import { COUNTRY_NAMES } from '../vocabulary/countries.js';
 import { LABEL_WORDS } from '../vocabulary/labelWords.js';
-import {
-  BASE_PROCESSES,
-  DECAFFEINATIONS,
-  FERMENTATIONS,
-  VARIETIES,
-} from '../vocabulary/processes.js';
+import { BASE_PROCESSES, DECAFFEINATIONS, FERMENTATIONS } from '../vocabulary/processes.js';
 import { REGIONS } from '../vocabulary/regions.js';
 import { knownNotes } from '../vocabulary/tastingNotes.js';
 import { keyOf, terms, termsByMeaning } from '../vocabulary/terms.js';
+import { VARIETIES } from '../vocabulary/varieties.js';
 
 /** A key with the letters that recognition confuses made equal, and doubled letters made single. */
 export const shapeOf = (key) =>
@@ -32,11 +28,7 @@ function add(kind, entries) {
 
 const plain = (list) => terms(list).map((term) => [term, true]);
 
-add(
-  'country',
-  Object.keys(COUNTRY_SPELLINGS).map((country) => [country, country]),
-);
-add('country', termsByMeaning(COUNTRY_SPELLINGS));
+add('country', COUNTRY_NAMES);
 add('region', termsByMeaning(REGIONS));
 add('variety', plain(VARIETIES));
 add(

@@ -1,7 +1,6 @@
-import { keyOf, phrasesOf } from '../vocabulary/terms.js';
+import { keyOf, LONGEST_TERM_WORDS, phrasesOf } from '../vocabulary/terms.js';
 import { exactTerm, nearTerm } from './lexicon.js';
 
-const LONGEST_TERM_WORDS = 5;
 const LONGEST_GUESS_WORDS = 3;
 const MAX_GLUED_LETTERS = 40;
 const CLEARLY_READ = 0.985;

@@ -1,3 +1,4 @@
+import { isBlank, UNNAMED_BAG } from '../label/fillIn.js';
 import { bagProblems, splitNotes } from './rules.js';
 import { BAG_WEIGHT_G, bagInput } from './schema.js';
 
@@ -5,18 +6,26 @@ const BLANK = { ...bagInput.parse({ name: '-' }), name: '' };
 
 /** A bag as its form holds it: notes and weight are text. `weight` is a measure from units.js. */
 export function bagToForm(bag, weight) {
-  const { tastingNotes, weightG, ...rest } = Object.fromEntries(
-    Object.keys(BLANK).map((name) => [name, bag?.[name] ?? BLANK[name]]),
+  const { name, tastingNotes, weightG, ...rest } = Object.fromEntries(
+    Object.keys(BLANK).map((field) => [field, bag?.[field] ?? BLANK[field]]),
   );
-  return { ...rest, tastingNotes: tastingNotes.join(', '), weightG: weight.digits(weightG) };
+  return {
+    ...rest,
+    name: isBlank(name) ? '' : name,
+    tastingNotes: tastingNotes.join(', '),
+    weightG: weight.digits(weightG),
+  };
 }
 
 /** Gives `{bag}`, or `{problems}` by field. What the user left alone keeps its `saved` value exactly. */
 export function bagFromForm(values, { saved, weight, today }) {
   const grams = weight.read(values.weightG, saved?.weightG);
   const notesUntouched = saved?.tastingNotes.join(', ') === values.tastingNotes;
+  const scanStatus = values.photoKey || values.scanStatus === 'done' ? values.scanStatus : 'none';
   const { data: bag, error } = bagInput.safeParse({
     ...values,
+    scanStatus,
+    name: scanStatus === 'pending' && isBlank(values.name) ? UNNAMED_BAG : values.name,
     tastingNotes: notesUntouched ? saved.tastingNotes : splitNotes(values.tastingNotes),
     weightG: grams.value,
   });

@@ -1,7 +1,7 @@
-import { keyOf, phrasesOf, terms, wordsOf } from './terms.js';
+import { finderOf, termsByMeaning } from './terms.js';
 
 /** The countries that grow coffee, by English name, with their other spellings on labels. */
-export const COUNTRY_SPELLINGS = {
+const OTHER_SPELLINGS = {
   Angola: '',
   Australia: '',
   Bolivia: 'Bolivian, Bolivien, Bolivie, Boliwia, 玻利维亚',
@@ -56,18 +56,10 @@ export const COUNTRY_SPELLINGS = {
   Zimbabwe: 'Simbabwe',
 };
 
-const LONGEST_COUNTRY_WORDS = 5;
-
-const COUNTRY_BY_KEY = new Map(
-  Object.entries(COUNTRY_SPELLINGS).flatMap(([country, others]) =>
-    [country, ...terms(others)].map((spelling) => [keyOf(spelling), country]),
-  ),
-);
+export const COUNTRY_NAMES = [
+  ...Object.keys(OTHER_SPELLINGS).map((country) => [country, country]),
+  ...termsByMeaning(OTHER_SPELLINGS),
+];
 
 /** The coffee-growing countries that an origin text names, in English and in the text's order. */
-export function countriesIn(origin) {
-  const named = [...phrasesOf(wordsOf(origin), LONGEST_COUNTRY_WORDS)]
-    .filter(({ key }) => COUNTRY_BY_KEY.has(key))
-    .sort((a, b) => a.start - b.start);
-  return [...new Set(named.map(({ key }) => COUNTRY_BY_KEY.get(key)))];
-}
+export const countriesIn = finderOf(COUNTRY_NAMES);

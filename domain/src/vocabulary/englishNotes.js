@@ -3,7 +3,7 @@ export const ENGLISH_NOTES = {
   fruity: `fruit, fruity, fruitiness, red fruit, yellow fruit, dark fruit, purple fruit, ripe fruit,
     stewed fruit, jam, jammy, compote, fruit punch, fruit salad, tutti frutti, rhubarb, tomato`,
   'fruity/berry': `berry, red berry, wild berry, dark berry, mixed berry, forest fruit, summer fruit,
-    currant, blackcurrant, black currant, redcurrant, red currant, white currant, cassis, cranberry,
+    currant, blackcurrant, redcurrant, white currant, cassis, cranberry,
     gooseberry, elderberry, lingonberry, cloudberry, goji, acai, physalis, sea buckthorn, rosehip`,
   'fruity/berry/blackberry': 'blackberry, bramble, boysenberry, marionberry, mulberry',
   'fruity/berry/raspberry': 'raspberry, tayberry, loganberry',

@@ -1,9 +1,7 @@
 import { FLAVORS } from '../flavor/wheel.js';
 import { CHARACTER_NOTES, ENGLISH_NOTES } from './englishNotes.js';
-import { keyOf, phrasesOf, terms, termsByMeaning, wordsOf } from './terms.js';
+import { keyOf, LONGEST_TERM_WORDS, phrasesOf, terms, termsByMeaning, wordsOf } from './terms.js';
 import { TRANSLATED_NOTES } from './translatedNotes.js';
-
-const LONGEST_NOTE_WORDS = 4;
 
 // Notes by themselves, but in "sweet cherries" or "spiced plum" they only describe another note.
 const DESCRIBING = new Set(
@@ -49,7 +47,7 @@ export function wheelIdOf(printed) {
   const whole = words.join('');
   const exact = knownNotes().get(whole)?.wheelId ?? WHEEL_NAMES.get(whole);
   if (exact) return exact;
-  const found = [...phrasesOf(words, LONGEST_NOTE_WORDS)]
+  const found = [...phrasesOf(words, LONGEST_TERM_WORDS)]
     .map(({ key }) => knownNotes().get(key))
     .filter((entry) => entry?.wheelId);
   return (found.find(({ note }) => !DESCRIBING.has(note)) ?? found[0])?.wheelId ?? null;

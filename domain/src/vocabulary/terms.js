@@ -27,3 +27,19 @@ export function* phrasesOf(words, longest) {
     }
   }
 }
+
+export const LONGEST_TERM_WORDS = 5;
+
+/** A function from text to the meanings of the `[term, meaning]` pairs in it, each once, in order. */
+export function finderOf(entries) {
+  const meanings = new Map(entries.map(([term, meaning]) => [keyOf(term), meaning]));
+  return (text) => {
+    const words = wordsOf(text);
+    const found = words.map(() => null);
+    for (const { start, size, key } of phrasesOf(words, LONGEST_TERM_WORDS)) {
+      const isFree = !found.slice(start, start + size).some(Boolean);
+      if (isFree && meanings.has(key)) found.fill(meanings.get(key), start, start + size);
+    }
+    return [...new Set(found.filter(Boolean))];
+  };
+}

@@ -1,1 +1,3 @@
-export const routes = [];
+export const routes = [
+  { name: 'Scan', path: 'scan', title: 'Scan a bag', getComponent: () => require('./Scan').Scan },
+];

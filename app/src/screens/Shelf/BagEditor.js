@@ -1,18 +1,22 @@
 import { useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
+import { additionsTo } from '@coffee-guide/domain/label/fillIn';
 import { bagFromForm, bagToForm } from '@coffee-guide/domain/shelf/bagForm';
 import { client } from '../../client';
 import { useFormUnits } from '../../components/brewing/useUnits';
-import { FieldPair } from '../../components/Field';
+import { TasteFit } from '../../components/flavor/TasteFit';
 import { FormScreen } from '../../components/FormScreen';
 import { confirm } from '../../components/Overlays';
 import { PhotoField } from '../../components/photo/PhotoField';
 import { FormText } from '../../components/TextField';
+import { PlainError } from '../../data/errors';
 import { DayInput } from '../../device/DayInput';
 import { useRow } from '../../hooks/useRow';
 import { useToday } from '../../hooks/useToday';
 import { openTab } from '../../navigation/openTab';
 import { asFormErrors } from '../../utils/formErrors';
+import { CheckThis, ScanNotice } from '../Scan/ScanNotice';
+import { useFormScan, useScannedBag } from '../Scan/useFormScan';
 import { MissingBag } from './MissingBag';
 
 function FormDay({ form, name, ...props }) {
@@ -32,21 +36,39 @@ function FormDay({ form, name, ...props }) {
   );
 }
 
-function BagForm({ saved, navigation }) {
+function BagForm({ saved, onSaved, route, navigation }) {
   const { weight } = useFormUnits();
   const today = useToday();
+  const { photoKey, backPhotoKey } = route.params ?? {};
+  const scanned = useScannedBag(photoKey, today);
+  const read = (values) => bagFromForm(values, { saved, weight, today });
   const form = useForm({
-    defaultValues: bagToForm(saved, weight),
+    // A scan that ends while the form is open changes `saved`, and so the fields left untouched.
+    values: bagToForm(saved ?? scanned, weight),
+    resetOptions: { keepDirtyValues: true },
     resolver(values) {
-      const { bag = {}, problems } = bagFromForm(values, { saved, weight, today });
+      const { bag = {}, problems } = read(values);
       return { values: bag, errors: asFormErrors(problems) };
     },
   });
+  const scan = useFormScan(form, { backPhotoKey, weight, today });
+
+  const write = (bag) =>
+    saved ? client.update('bags', saved.id, bag, { from: saved }) : client.create('bags', bag);
 
   async function save(bag) {
-    if (saved) await client.update('bags', saved.id, bag, { from: saved });
-    else await client.create('bags', bag);
+    await write(bag);
     navigation.goBack();
+    scan.forget();
+  }
+
+  /** The bag goes on the shelf at once, so that the wish outlives this form and a restart. */
+  async function scanWhenOnline() {
+    const { bag, problems } = read({ ...form.getValues(), scanStatus: 'pending' });
+    if (problems) throw new PlainError(Object.values(problems)[0]);
+    const row = await write(bag);
+    form.reset(bagToForm(row, weight), { keepDirtyValues: false });
+    onSaved(row);
   }
 
   async function remove() {
@@ -60,36 +82,19 @@ function BagForm({ saved, navigation }) {
     openTab(navigation, 'ShelfTab');
   }
 
+  const bind = (name) => ({ form, name, aside: scan.isUnsure(name) && <CheckThis /> });
+  const hasUnsavedScan = !saved && (scan.state === 'read' || scan.state === 'failed');
+
   return (
     <FormScreen
-      title={saved ? 'Edit bag' : 'New bag'}
+      title={saved && !photoKey ? 'Edit bag' : 'New bag'}
       form={form}
+      dirty={form.formState.isDirty || hasUnsavedScan}
       onSave={save}
       onDelete={saved && remove}
       deleteLabel="Delete bag"
     >
-      <FormText form={form} name="name" label="Name" autoCapitalize="words" />
-      <FormText form={form} name="roaster" label="Roaster" autoCapitalize="words" />
-      <FieldPair>
-        <FormText form={form} name="origin" label="Origin" autoCapitalize="words" />
-        <FormText form={form} name="process" label="Process" />
-      </FieldPair>
-      <FormText
-        form={form}
-        name="tastingNotes"
-        label="Tasting notes"
-        hint="As printed on the bag, with commas between."
-      />
-      <FormDay form={form} name="roastDate" label="Roast date" latest={today} />
-      <FormDay form={form} name="openedDate" label="Opened" latest={today} />
-      <FormText
-        form={form}
-        name="weightG"
-        label="Weight"
-        unit={weight.unit}
-        inputMode="decimal"
-        hint="Optional. Each brew is taken off it."
-      />
+      <ScanNotice scan={scan} onScanWhenOnline={scanWhenOnline} />
       <Controller
         control={form.control}
         name="photoKey"
@@ -101,6 +106,25 @@ function BagForm({ saved, navigation }) {
           />
         )}
       />
+      <FormText {...bind('name')} label="Name" autoCapitalize="words" />
+      <FormText {...bind('roaster')} label="Roaster" autoCapitalize="words" />
+      <FormText {...bind('origin')} label="Origin" autoCapitalize="words" />
+      <FormText {...bind('process')} label="Process" />
+      <FormText
+        {...bind('tastingNotes')}
+        label="Tasting notes"
+        hint="As printed on the bag, with commas between."
+      />
+      {scan.state === 'read' && <TasteFit printedNotes={scan.printedNotes} />}
+      <FormDay {...bind('roastDate')} label="Roast date" latest={today} />
+      <FormDay {...bind('openedDate')} label="Opened" latest={today} />
+      <FormText
+        {...bind('weightG')}
+        label="Weight"
+        unit={weight.unit}
+        inputMode="decimal"
+        hint="Optional. Each brew is taken off it."
+      />
     </FormScreen>
   );
 }
@@ -108,8 +132,19 @@ function BagForm({ saved, navigation }) {
 export function BagEditor({ route, navigation }) {
   const bagId = route.params?.bagId;
   const current = useRow('bags', bagId);
+  const today = useToday();
   // The form edits the bag as it opened, so that a sync in the background changes nothing typed.
   const [saved, setSaved] = useState(current);
   if (current && !saved) setSaved(current);
-  return bagId && !saved ? <MissingBag /> : <BagForm saved={saved} navigation={navigation} />;
+  else if (current && current.scanStatus !== saved.scanStatus) {
+    setSaved({ ...saved, ...additionsTo(saved, current, today), scanStatus: current.scanStatus });
+  }
+
+  function onSaved(row) {
+    setSaved(row);
+    navigation.setParams({ bagId: row.id });
+  }
+
+  if (bagId && !saved) return <MissingBag />;
+  return <BagForm saved={saved} onSaved={onSaved} route={route} navigation={navigation} />;
 }
