@@ -1,7 +1,7 @@
 import { Camera, MapView, MarkerView, setAccessToken, setTelemetryEnabled } from '@rnmapbox/maps';
 import { useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { MAX_ZOOM, MIN_ZOOM } from '@coffee-guide/domain/shops/mercator';
+import { isSameView, MAX_ZOOM, MIN_ZOOM } from '@coffee-guide/domain/shops/mercator';
 
 const STYLE_URL = 'mapbox://styles/mapbox/streets-v12';
 const GLIDE_MS = 300;
@@ -16,44 +16,49 @@ const stopAt = ({ lat, lng, zoom }) => ({ centerCoordinate: [lng, lat], zoomLeve
  */
 export function StreetMap({ token, camera, markers, onCameraChange, onReady, onFailure }) {
   const [authorised, setAuthorised] = useState(false);
+  const [loaded, setLoaded] = useState(false);
   const [start] = useState(() => stopAt(camera));
   const lens = useRef(null);
-  const gesture = useRef({ begun: false, timer: null, reported: null });
+  const motion = useRef({ shown: camera, glideEnds: 0, settling: null });
 
   useEffect(() => {
     // Android sets the token on another thread, and a map made before that crashes.
-    Promise.resolve(setAccessToken(token)).then(() => setAuthorised(true), onFailure);
+    setAccessToken(token).then(() => setAuthorised(true), onFailure);
+    const state = motion.current;
+    return () => clearTimeout(state.settling);
   }, [token, onFailure]);
 
+  // MapView mounts its Camera only after layout, so a move asked for earlier waits for `loaded`.
   useEffect(() => {
-    if (camera === gesture.current.reported) return;
-    lens.current?.setCamera({
+    const state = motion.current;
+    if (!loaded || state.settling || isSameView(camera, state.shown)) return;
+    state.shown = camera;
+    state.glideEnds = Date.now() + GLIDE_MS + SETTLE_MS;
+    lens.current.setCamera({
       ...stopAt(camera),
       animationMode: 'easeTo',
       animationDuration: GLIDE_MS,
     });
-  }, [camera, authorised]);
+  }, [camera, loaded]);
 
-  useEffect(() => {
-    const state = gesture.current;
-    return () => clearTimeout(state.timer);
-  }, []);
-
-  // onMapIdle would wait for tiles, which on a poor connection leaves the pins behind.
-  function followGesture({ properties: { center, zoom }, gestures }) {
-    const state = gesture.current;
-    state.begun ||= gestures.isGestureActive;
-    if (!state.begun) return;
-    clearTimeout(state.timer);
-    state.timer = setTimeout(() => {
-      state.begun = false;
-      state.reported = { lng: center[0], lat: center[1], zoom };
-      onCameraChange(state.reported);
+  // onMapIdle would wait for tiles, and Android does not count a double tap as a gesture. So any
+  // change that is not our own glide is the user's, and is reported once it has come to rest.
+  function followMotion({ properties: { center, zoom }, gestures }) {
+    const state = motion.current;
+    if (!loaded || (Date.now() < state.glideEnds && !gestures.isGestureActive)) return;
+    clearTimeout(state.settling);
+    state.settling = setTimeout(() => {
+      const resting = { lng: center[0], lat: center[1], zoom };
+      state.settling = null;
+      if (isSameView(resting, state.shown)) return;
+      state.shown = resting;
+      onCameraChange(resting);
     }, SETTLE_MS);
   }
 
   function styleLoaded() {
     setTelemetryEnabled(false);
+    setLoaded(true);
     onReady();
   }
 
@@ -66,7 +71,7 @@ export function StreetMap({ token, camera, markers, onCameraChange, onReady, onF
       rotateEnabled={false}
       pitchEnabled={false}
       scaleBarEnabled={false}
-      onCameraChanged={followGesture}
+      onCameraChanged={followMotion}
       onDidFinishLoadingStyle={styleLoaded}
     >
       <Camera ref={lens} defaultSettings={start} minZoomLevel={MIN_ZOOM} maxZoomLevel={MAX_ZOOM} />

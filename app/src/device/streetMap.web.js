@@ -2,7 +2,7 @@ import maplibre from 'maplibre-gl';
 import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
 import { createPortal } from 'react-dom';
 import { StyleSheet, View } from 'react-native';
-import { MAX_ZOOM, MIN_ZOOM } from '@coffee-guide/domain/shops/mercator';
+import { isSameView, MAX_ZOOM, MIN_ZOOM } from '@coffee-guide/domain/shops/mercator';
 import { MapCredit } from '../components/shops/MapCredit';
 
 const TILES = 'https://api.mapbox.com/styles/v1/mapbox/streets-v12/tiles/512/{z}/{x}/{y}@2x';
@@ -64,11 +64,10 @@ export function StreetMap({ token, camera, markers, onCameraChange, onReady, onF
 
   const reportMove = useEffectEvent(({ target, isOurs }) => {
     const { lat, lng } = target.getCenter().wrap();
-    const zoom = target.getZoom();
-    const hasMoved = Math.hypot(lat - camera.lat, lng - camera.lng, zoom - camera.zoom) > 1e-7;
-    if (isOurs || !hasMoved) return;
-    reported.current = { lat, lng, zoom };
-    onCameraChange(reported.current);
+    const resting = { lat, lng, zoom: target.getZoom() };
+    if (isOurs || isSameView(resting, camera)) return;
+    reported.current = resting;
+    onCameraChange(resting);
   });
 
   const open = useEffectEvent(() => {
@@ -87,7 +86,7 @@ export function StreetMap({ token, camera, markers, onCameraChange, onReady, onF
   useEffect(() => open(), [token]);
 
   useEffect(() => {
-    if (camera === reported.current) return;
+    if (camera === reported.current || map?.dragPan.isActive()) return;
     map?.easeTo({ ...viewOf(camera), duration: GLIDE_MS }, { isOurs: true });
   }, [map, camera]);
 

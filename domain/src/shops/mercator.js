@@ -60,3 +60,9 @@ export function isInView(place, camera, { width, height }, margin = 0) {
   const { x, y } = offsetOf(place, camera);
   return Math.abs(x) <= width / 2 + margin && Math.abs(y) <= height / 2 + margin;
 }
+
+/** Whether two cameras show the same picture, to within a point. */
+export function isSameView(one, other) {
+  const { x, y } = offsetOf(one, other);
+  return Math.hypot(x, y) < 1 && Math.abs(one.zoom - other.zoom) < 0.01;
+}
