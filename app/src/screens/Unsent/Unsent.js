@@ -21,7 +21,7 @@ import { describeEntry } from './describeEntry';
 const isWaiting = (entry) => entry.state === 'waiting';
 
 function UnsentRow({ entry, navigation }) {
-  const { icon, title, editor } = describeEntry(entry);
+  const { icon, title, change, editor } = describeEntry(entry);
   return (
     <>
       <Row
@@ -32,7 +32,7 @@ function UnsentRow({ entry, navigation }) {
         }
         title={title}
         lines={2}
-        subtitle={whenLabel(entry.order, new Date())}
+        subtitle={[change, whenLabel(entry.order, new Date())].filter(Boolean).join(' · ')}
       />
       {!isWaiting(entry) && (
         <SyncNotice
@@ -45,25 +45,20 @@ function UnsentRow({ entry, navigation }) {
   );
 }
 
-function Status({ allWaiting }) {
+function Status({ canSend }) {
   const online = useOnline();
   const send = useAction(async () => {
     await client.sync();
     if (!client.store.getState().online) toast('Still no connection');
   });
 
-  let words = 'These are saved on this device and are being sent.';
-  if (!online)
-    words = 'You are offline. These are saved on this device and will be sent by themselves.';
-  else if (!allWaiting)
-    words = 'These are saved on this device. Some need you before they can be sent.';
+  const words = online
+    ? 'Saved on this device until they are sent.'
+    : 'You are offline. These are saved and will be sent later.';
+  const sendNow = { label: send.busy ? 'Sending…' : 'Send now', onPress: send.run };
 
   return (
-    <Notice
-      banner
-      icon={online ? 'cloud-upload' : 'cloud-off'}
-      actions={[{ label: send.busy ? 'Sending…' : 'Send now', onPress: send.run }]}
-    >
+    <Notice banner icon={online ? 'cloud-upload' : 'cloud-off'} actions={canSend ? [sendNow] : []}>
       {words}
     </Notice>
   );
@@ -80,7 +75,11 @@ export function Unsent({ navigation }) {
       <List
         items={troubleFirst}
         refresh={client.sync}
-        header={entries.length > 0 ? <Status allWaiting={entries.every(isWaiting)} /> : null}
+        header={
+          entries.length > 0 ? (
+            <Status canSend={entries.some(({ state }) => state !== 'refused')} />
+          ) : null
+        }
         renderRow={(entry) => <UnsentRow entry={entry} navigation={navigation} />}
         empty={
           <EmptyState

@@ -36,7 +36,11 @@ const KINDS = {
   },
   shops: { icon: 'storefront', titles: verbs('café'), name: (shop) => shop.name },
   offerings: { icon: 'local-cafe', titles: verbs('offering'), name: (offering) => offering.text },
-  me: { icon: 'person', titles: { update: 'Profile and settings' }, editor: () => ['Settings'] },
+  me: {
+    icon: 'person',
+    titles: { update: 'Profile and settings' },
+    editor: () => ['ProfileEditor'],
+  },
   follows: { icon: 'person-add', titles: { create: 'Follow', remove: 'Unfollow' } },
   followers: { icon: 'group', titles: { create: 'Accepted follower', remove: 'Removed follower' } },
   reports: { icon: 'flag', titles: { create: 'Report' }, name: (report) => report.reason },
@@ -46,9 +50,11 @@ const KINDS = {
 /** An outbox entry in the user's words. */
 export function describeEntry({ collection, rowId, action, shown, body, gone }) {
   const { icon, titles, name = (row) => row.displayName, editor } = KINDS[collection];
+  const ownName = name({ ...shown, ...body });
   return {
     icon,
-    title: [titles[action], name({ ...shown, ...body })].filter(Boolean).join(': '),
+    title: ownName || titles[action],
+    change: ownName && titles[action],
     editor: action === 'remove' || gone ? undefined : editor?.(rowId),
   };
 }
