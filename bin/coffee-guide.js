@@ -26,10 +26,7 @@ program
   .showHelpAfterError()
   .addHelpText('afterAll', SETTINGS_HELP);
 
-program
-  .command('start', { isDefault: true })
-  .description('serve the app and its API')
-  .action(run('serve', 'serve'));
+program.command('start').description('serve the app and its API').action(run('serve', 'serve'));
 
 program
   .command('demo')
@@ -54,8 +51,10 @@ program
   .action(run('copyToPostgres', 'copyToPostgres'));
 
 try {
-  await program.parseAsync();
+  // With no arguments it serves. A default command would take a misspelt one for its argument.
+  await program.parseAsync(process.argv.length > 2 ? process.argv : [...process.argv, 'start']);
 } catch (error) {
   console.error(error.message || error);
-  process.exitCode = 1;
+  // A start that failed half-way may have left connections open.
+  process.exit(1);
 }

@@ -3,8 +3,10 @@ import { once } from 'node:events';
 import { text } from 'node:stream/consumers';
 import { test } from 'node:test';
 import { decodeJwt, SignJWT, UnsecuredJWT } from 'jose';
+import { createTransport } from 'nodemailer';
 import { SMTPServer } from 'smtp-server';
 import { CODE_TRIES, RATES } from '@coffee-guide/domain/limits';
+import { transportOptions } from '../src/auth/mail.js';
 import { DAY, MINUTE, startServer } from './support/index.js';
 
 const ANN = 'ann@example.com';
@@ -108,6 +110,11 @@ test('the code goes by SMTP, with the credentials in the URL, and is not printed
   const [{ message, ...envelope }] = received;
   assert.deepEqual(envelope, { user: 'cafe p@ss', from: 'guide@example.org', to: ANN });
   assert.equal((await verify(server, /code is (\d{6})/.exec(message)[1])).status, 200);
+});
+
+test('a password for a mail server on another machine is only sent over TLS', () => {
+  const { options } = createTransport(transportOptions('smtp://cafe:pass@mail.example:587'));
+  assert.deepEqual([options.requireTLS, options.socketTimeout], [true, 15_000]);
 });
 
 test('a mail that the mail server refuses is reported to the user', async (t) => {

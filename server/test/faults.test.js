@@ -5,6 +5,7 @@ import http from 'node:http';
 import net from 'node:net';
 import { pipeline } from 'node:stream';
 import { test } from 'node:test';
+import { openSocket } from './support/community.js';
 import { deployment, eventually, NEEDS_POSTGRES } from './support/processes.js';
 
 const KILLS = 20;
@@ -114,6 +115,7 @@ test('a lost PostgreSQL connection gives 503, and then recovers', NEEDS_POSTGRES
   const cable = await cableTo(t, site.env.DATABASE_URL);
   const server = await site.start({ DATABASE_URL: cable.url });
   const ann = await server.signIn();
+  const { next: nextMessage } = await openSocket(server.origin, ann.token);
 
   for (let outage = 0; outage < 3; outage += 1) {
     const underWay = Array.from({ length: 30 }, () => putBrew(ann));
@@ -127,6 +129,8 @@ test('a lost PostgreSQL connection gives 503, and then recovers', NEEDS_POSTGRES
     cable.plugIn();
     await eventually(async () => (await server.anonymous.get('/health')).status === 200);
     assert.equal((await putBrew(ann)).status, 200);
+    // Sockets are told once the server is listening for other servers' events again.
+    assert.equal((await nextMessage()).type, 'missed');
   }
   assert.equal(await server.stop(), 0);
 });

@@ -60,7 +60,7 @@ export async function openCodes(app) {
         const right = last.codeHash === hashOf(email, code);
         await trx
           .updateTable('signInCodes')
-          .set(right ? { codeHash: null } : { tries: last.tries + 1 })
+          .set(right ? { codeHash: null, sentCount: 0 } : { tries: last.tries + 1 })
           .where('email', '=', email)
           .execute();
         return right ? null : 'That code is not right. Check the latest email.';

@@ -3,6 +3,13 @@ import { Refusal } from '../http/refusals.js';
 
 // nodemailer waits up to ten minutes by default, and somebody is watching a spinner.
 const TIMEOUTS = { connectionTimeout: 8000, greetingTimeout: 8000, socketTimeout: 15_000 };
+const LOOPBACK = ['localhost', '127.0.0.1', '[::1]'];
+
+/** On `smtp:`, nodemailer would send the password in the clear to a server that offers no TLS. */
+export function transportOptions(url) {
+  const { password, hostname } = new URL(url);
+  return { url, ...TIMEOUTS, requireTLS: Boolean(password) && !LOOPBACK.includes(hostname) };
+}
 
 function senderOf({ mailFrom, publicUrl, smtpUrl }) {
   if (mailFrom) return mailFrom;
@@ -16,7 +23,7 @@ export function codeSender({ config, log, print }) {
   return async (email, code) => {
     const { createTransport } = await import('nodemailer');
     try {
-      await createTransport({ url: config.smtpUrl, ...TIMEOUTS }).sendMail({
+      await createTransport(transportOptions(config.smtpUrl)).sendMail({
         from: senderOf(config),
         to: { name: '', address: email },
         subject: `${code} is your Coffee Guide code`,
