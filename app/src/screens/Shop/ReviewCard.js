@@ -81,16 +81,16 @@ export function ReviewBody({ review }) {
       </Text>
       {review.text ? <FoldedText>{review.text}</FoldedText> : null}
       {review.photoKeys.length > 0 && <Photos review={review} />}
-      {review.traits.length > 0 && (
+      {review.traits.length + review.flavorNotes.length > 0 && (
         <Wrap>
           {review.traits.map((trait) => (
             <Pill key={trait} icon={TRAIT_LOOKS[trait].icon} color={colors.line}>
               {TRAIT_LOOKS[trait].label}
             </Pill>
           ))}
+          <FlavorPills notes={review.flavorNotes} style={styles.notes} />
         </Wrap>
       )}
-      <FlavorPills notes={review.flavorNotes} />
       {review.cupping && <CuppingFold label="Cupping" cupping={review.cupping} />}
     </View>
   );
@@ -144,6 +144,7 @@ const styles = StyleSheet.create({
   author: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md },
   name: { flex: 1 },
   body: { gap: space.sm },
+  notes: { maxWidth: '100%' },
   photos: { flexDirection: 'row', gap: 6 },
   photo: { flex: 1, maxWidth: 96, aspectRatio: 1, overflow: 'hidden', borderRadius: radius.sm },
 });

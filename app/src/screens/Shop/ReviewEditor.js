@@ -1,7 +1,5 @@
-import { useMemo, useState } from 'react';
 import { View } from 'react-native';
-import { differsFrom, draftOf, reviewOf } from '@coffee-guide/domain/reviews/draft';
-import { reviewInput } from '@coffee-guide/domain/shops/schema';
+import { reviewOf } from '@coffee-guide/domain/reviews/draft';
 import { client } from '../../client';
 import { FormScreen } from '../../components/FormScreen';
 import { Notice } from '../../components/Notice';
@@ -10,45 +8,20 @@ import { Text } from '../../components/Text';
 import { useFirstLoad } from '../../hooks/useCollection';
 import { useRow } from '../../hooks/useRow';
 import { useShop } from '../../hooks/useShop';
-import { useUser } from '../../hooks/useUser';
 import { NoShop } from './NoShop';
 import { HiddenNotice, useDeleteReview } from './OwnReview';
 import { ReviewFields } from './ReviewFields';
-import { useReviewDraft } from './useShopContent';
+import { useReviewForm } from './useReviewForm';
 
-function problemsOf(draft) {
-  const issues = reviewInput.safeParse(reviewOf(draft)).error?.issues ?? [];
-  return Object.fromEntries(issues.map(({ path, message }) => [path[0], message]));
-}
-
-/** Every change goes straight to the stored draft, so leaving or closing the app loses nothing. */
 function ReviewForm({ shopId, shop, navigation }) {
   const review = useRow('reviews', shopId);
-  const { advancedDefault } = useUser();
-  const opened = useMemo(() => draftOf(review, { advancedDefault }), [review, advancedDefault]);
-  const [stored, store] = useReviewDraft(shopId);
-  // Switching advanced mode on is no draft by itself, but the form has to remember it.
-  const [edited, setEdited] = useState(null);
-  // With the device's storage full, leaving has to ask first after all.
-  const [isStored, setIsStored] = useState(true);
-  const [resumed, setResumed] = useState(Boolean(stored));
-  const [triedToSave, setTriedToSave] = useState(false);
+  const { form, draft } = useReviewForm(shopId, review);
   const deleteReview = useDeleteReview(shopId);
-  const draft = edited ?? stored ?? opened;
-  const problems = problemsOf(draft);
   const backToShop = () => navigation.popTo('ShopDetail', { shopId });
 
-  function change(fields) {
-    const next = { ...draft, ...fields };
-    setEdited(next);
-    store(differsFrom(opened, next) ? next : undefined).then(setIsStored);
-  }
-
-  async function save() {
-    setTriedToSave(true);
-    await client.create('reviews', { ...reviewOf(draft), shopId, shopName: shop.name });
-    setEdited(draft);
-    store(undefined);
+  async function save(values) {
+    await client.create('reviews', { ...reviewOf(values), shopId, shopName: shop.name });
+    draft.forget();
     toast('Review saved');
     backToShop();
   }
@@ -59,16 +32,14 @@ function ReviewForm({ shopId, shop, navigation }) {
       message: review && 'Your saved review stays as it is.',
       confirmLabel: 'Discard',
     });
-    if (!agreed) return;
-    store(undefined);
-    setEdited(null);
-    setResumed(false);
+    if (agreed) draft.discard();
   }
 
   return (
     <FormScreen
       title={review ? 'Edit review' : 'Write review'}
-      dirty={!isStored}
+      form={form}
+      dirty={draft.isAtRisk}
       onSave={save}
       onDelete={review && (async () => (await deleteReview()) && backToShop())}
       deleteLabel="Delete review"
@@ -79,7 +50,7 @@ function ReviewForm({ shopId, shop, navigation }) {
           Reviews are public on the café’s page, with your name.
         </Text>
       </View>
-      {resumed && (
+      {draft.isResumed && (
         <Notice icon="history" actions={[{ label: 'Discard draft', onPress: discardDraft }]}>
           This is your unsaved draft.
         </Notice>
@@ -88,11 +59,7 @@ function ReviewForm({ shopId, shop, navigation }) {
       {review?.sync?.state === 'refused' && (
         <Notice kind="error">Not sent. {review.sync.message}</Notice>
       )}
-      <ReviewFields
-        draft={draft}
-        errors={triedToSave ? problems : { text: problems.text }}
-        onChange={change}
-      />
+      <ReviewFields form={form} />
     </FormScreen>
   );
 }

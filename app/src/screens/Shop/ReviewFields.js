@@ -1,3 +1,4 @@
+import { Controller, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { STARTING_CUPPING } from '@coffee-guide/domain/flavor/cuppingGuide';
 import {
@@ -77,7 +78,7 @@ function Cupping({ value, onChange }) {
       <CuppingField value={value ?? STARTING_CUPPING} onChange={onChange} />
       {value ? (
         <Notice actions={[{ label: 'Clear', onPress: () => onChange(null) }]}>
-          These scores are saved with your review.
+          Saved with your review.
         </Notice>
       ) : (
         <Notice>No scores are saved until you move a slider.</Notice>
@@ -86,44 +87,40 @@ function Cupping({ value, onChange }) {
   );
 }
 
-/** `errors` maps a field of the `draft` to its message. `onChange` gets the fields that changed. */
-export function ReviewFields({ draft, errors, onChange }) {
-  const bind = (name) => ({
-    value: draft[name],
-    error: errors[name],
-    onChange: (value) => onChange({ [name]: value }),
-  });
+export function ReviewFields({ form: { control } }) {
+  const advanced = useWatch({ control, name: 'advanced' });
+  const bound = (name, Input, props) => (
+    <Controller
+      key={name}
+      control={control}
+      name={name}
+      render={({ field: { value, onChange }, fieldState }) => (
+        <Input {...props} value={value} onChange={onChange} error={fieldState.error?.message} />
+      )}
+    />
+  );
   return (
     <>
       <View style={styles.aspects}>
-        {RATED_ASPECTS.map((aspect) => (
-          <Aspect key={aspect} aspect={aspect} {...bind(aspect)} />
-        ))}
+        {RATED_ASPECTS.map((aspect) => bound(aspect, Aspect, { aspect }))}
       </View>
-      <Traits {...bind('traits')} />
-      <TextField
-        label="Your review"
-        placeholder="What did you order, and how was it?"
-        multiline
-        counter={MAX_REVIEW_TEXT}
-        {...bind('text')}
-      />
-      <PhotoField
-        label={`Photos (up to ${MAX_REVIEW_PHOTOS})`}
-        max={MAX_REVIEW_PHOTOS}
-        {...bind('photoKeys')}
-      />
-      <SwitchRow
-        label="Advanced mode"
-        hint="Name flavors on the wheel and score the cup."
-        {...bind('advanced')}
-      />
-      {draft.advanced && (
-        <>
-          <FlavorNotesField {...bind('flavorNotes')} />
-          <Cupping {...bind('cupping')} />
-        </>
-      )}
+      {bound('traits', Traits)}
+      {bound('text', TextField, {
+        label: 'Your review',
+        placeholder: 'What did you order, and how was it?',
+        multiline: true,
+        counter: MAX_REVIEW_TEXT,
+      })}
+      {bound('photoKeys', PhotoField, {
+        label: `Photos (up to ${MAX_REVIEW_PHOTOS})`,
+        max: MAX_REVIEW_PHOTOS,
+      })}
+      {bound('advanced', SwitchRow, {
+        label: 'Advanced mode',
+        hint: 'Name flavors on the wheel and score the cup.',
+      })}
+      {advanced && bound('flavorNotes', FlavorNotesField)}
+      {advanced && bound('cupping', Cupping)}
     </>
   );
 }

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { metresBetween } from '@coffee-guide/domain/common/geo';
-import { distanceText, walkText } from '@coffee-guide/domain/shops/distance';
+import { distanceText } from '@coffee-guide/domain/shops/distance';
 import { Icon } from '../../components/Icon';
 import { toastError } from '../../components/Overlays';
 import { OpeningHours } from '../../components/shops/OpeningHours';
@@ -15,8 +15,7 @@ const AMENITY_WORDS = { outdoorSeating: 'Outdoor seats', wifi: 'Wi-Fi' };
 /** When and where: the hours, the address with the way there, and what the map knows of the place. */
 export function Whereabouts({ shop }) {
   const { position } = usePosition({ enabled: false });
-  const metres = position && metresBetween(position, shop);
-  const way = position ? [distanceText(metres), walkText(metres)].filter(Boolean).join(' · ') : '';
+  const way = position ? `${distanceText(metresBetween(position, shop))} away` : '';
   return (
     <View>
       <OpeningHours shop={shop} />
