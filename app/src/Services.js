@@ -2,6 +2,8 @@ import { useEffect } from 'react';
 import { BrewReminders } from './components/brewing/BrewReminders';
 import { startCrashReports } from './device/crashReports';
 import { useServerOptions } from './hooks/useServerOptions';
+import { PendingScans } from './screens/Scan/PendingScans';
+import { Realtime } from './screens/Social/Realtime';
 
 /** What keeps running while someone is signed in, whichever screen is open. */
 export function Services() {
@@ -10,5 +12,11 @@ export function Services() {
     if (sentryDsn) startCrashReports(sentryDsn);
   }, [sentryDsn]);
 
-  return <BrewReminders />;
+  return (
+    <>
+      <BrewReminders />
+      <PendingScans />
+      <Realtime />
+    </>
+  );
 }

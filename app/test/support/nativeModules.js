@@ -18,6 +18,7 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('react-native-vision-camera', () => require('./visionCamera'));
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 jest.mock('expo-secure-store', () => {
   const kept = new Map();

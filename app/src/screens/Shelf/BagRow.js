@@ -9,6 +9,8 @@ import { syncLabel } from '../../components/SyncNotice';
 import { Text } from '../../components/Text';
 import { AgeBadge } from './AgeBadge';
 
+const SCAN_LABELS = { pending: 'Waiting to be scanned', failed: 'Not scanned' };
+
 const joined = (parts) => parts.filter(Boolean).join(' · ');
 
 export const BagRow = memo(function BagRow({ bag, today, left }) {
@@ -19,6 +21,7 @@ export const BagRow = memo(function BagRow({ bag, today, left }) {
     !aged && active && roastAgeLabel(bag, today),
     countOf(bag.brewCount, 'brew'),
     active && left && `${left} left`,
+    SCAN_LABELS[bag.scanStatus],
     syncLabel(bag.sync),
   ];
   return (
