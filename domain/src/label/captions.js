@@ -1,25 +1,31 @@
 import { gapBetween, lineAfter, lineBelow } from './geometry.js';
+import { bodySizeOf } from './lines.js';
 import { isSeparator } from './tokens.js';
 
 const ROW_REACH = 14;
 const COLUMN_REACH = 1.6;
 
-function isCaptionAt({ tokens, isProse, text }, at) {
+function isCaptionAt({ tokens, isProse, text }, at, isHeadline) {
   const [token, next] = [tokens[at], tokens[at + 1]];
   if (!token.caption) return false;
   if (next ? next.gap.includes(':') : text.endsWith(':')) return true;
-  if (isProse || (token.isGuess && token.key.length < 7)) return false;
+  if (
+    isProse ||
+    (isHeadline && next && token.size === 1) ||
+    (token.isGuess && token.key.length < 7)
+  )
+    return false;
   const isFirst = tokens.slice(0, at).every((before) => before.caption);
   if (!isFirst) return isSeparator(token.gap) && token.size > 1 && !token.farm;
   // "Finca" and "Roasted" start a name or a note more often than they head a value.
-  const startsValue = token.farm || token.adjective || token.note;
+  const startsValue = token.farm || token.adjective || token.note || next?.roastery || next?.coffee;
   return !startsValue || !next || isSeparator(next.gap) || /^\d/.test(next.key);
 }
 
-function markOwnCaptions(line) {
+function markOwnCaptions(line, isHeadline) {
   let field;
   line.tokens.forEach((token, at) => {
-    token.isCaption = isCaptionAt(line, at);
+    token.isCaption = isCaptionAt(line, at, isHeadline);
     if (token.isCaption) field = token.caption;
     token.field = field;
   });
@@ -29,10 +35,13 @@ function markOwnCaptions(line) {
 
 /** A heading's value stands beside it in a table, and under it in a column. */
 function valueLineOf(heading, lines) {
+  const needsDigits = ['roastDate', 'otherDate', 'weight'].includes(heading.caption);
   const [beside, under] = [
     lineAfter(heading, lines, ROW_REACH),
     lineBelow(heading, lines, COLUMN_REACH),
-  ].map((line) => (line?.caption ? undefined : line));
+  ].map((line) =>
+    line && !line.caption && (!needsDigits || /\d/.test(line.text)) ? line : undefined,
+  );
   if (!beside || !under) return beside ?? under;
   return gapBetween(heading, beside) < 3 * heading.height ? beside : under;
 }
@@ -42,7 +51,9 @@ function valueLineOf(heading, lines) {
  * `caption`, if it has one, and `values`, the tokens that are not captions.
  */
 export function markCaptions(lines) {
-  lines.forEach(markOwnCaptions);
+  const bodySize = bodySizeOf(lines);
+  // In large type, "Harvest Moon" is a name.
+  for (const line of lines) markOwnCaptions(line, line.size > 1.5 * bodySize);
   for (const line of lines) line.field = line.tokens[0].field;
   for (const heading of lines.filter((line) => line.caption && line.values.length === 0)) {
     const line = valueLineOf(heading, lines);

@@ -16,5 +16,5 @@ const STREET =
 
 export const isContactLine = (line) =>
   siteNamesIn(line).length > 0 ||
-  line.tokens.some((token) => token.company && token.key !== 'limited') ||
+  line.tokens.some((token) => token.company) ||
   (STREET.test(line.text) && /\d/.test(line.text));

@@ -95,3 +95,19 @@ export function cornersOf({ x, y, width, height, angle }) {
     y: y + (along * sin + down * cos) / 2,
   }));
 }
+
+const SHARPEST_BEND = 1.2;
+
+/** The word that goes on where this one ends, on lettering that bends round a badge. */
+export function lineRoundBend(box, others) {
+  const endOf = (line, side) => ({
+    x: line.x + (side * line.width * Math.cos(line.angle)) / 2,
+    y: line.y + (side * line.width * Math.sin(line.angle)) / 2,
+  });
+  return others.find((other) => {
+    const bend = turnBetween(box, other);
+    const isTouching =
+      distance(endOf(box, 1), endOf(other, -1)) < Math.max(box.height, other.height);
+    return bend > PARALLEL / 2 && bend < SHARPEST_BEND && isTouching;
+  });
+}

@@ -41,6 +41,16 @@ add('decaffeination', termsByMeaning(DECAFFEINATIONS));
 for (const [kind, list] of Object.entries(LABEL_WORDS)) add(kind, plain(list));
 add('caption', termsByMeaning(CAPTIONS));
 
+// Lettering that curves round a badge is read in pieces.
+for (const word of ['coffee', 'company', 'roasters', 'roastery', 'specialty', 'speciality']) {
+  const pieces = [...word].flatMap((_, cut) => [word.slice(0, cut), word.slice(cut)]);
+  add(
+    'filler',
+    pieces.filter((piece) => piece.length >= 4 && !byKey.has(piece)).map((piece) => [piece, true]),
+  );
+}
+for (const misread of ['cofe', 'coffe']) byKey.set(misread, byKey.get('coffee'));
+
 const MIN_GUESS_LENGTH = 5;
 const byShape = new Map();
 // A misread word nearly always keeps its first or its last letter.
@@ -76,6 +86,13 @@ export function nearTerm(key, isClear) {
   for (const other of outerLettersOf(key).flatMap((letter) => byOuterLetter.get(letter) ?? [])) {
     if (allowed === 0) break;
     if (Math.abs(other.length - key.length) > allowed) continue;
+    // A stray mark after a word does not make it a plural.
+    if (
+      other.endsWith('s') &&
+      other.slice(0, -1) === key.slice(0, -1) &&
+      byKey.has(key.slice(0, -1))
+    )
+      continue;
     const mistakes = distance(key, other);
     if (mistakes <= allowed) [nearest, allowed] = [other, mistakes - 1];
   }

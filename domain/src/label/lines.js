@@ -1,37 +1,48 @@
 import { keyOf } from '../vocabulary/terms.js';
-import { shareInside } from './geometry.js';
+import { lineAbove, lineBelow, shareInside } from './geometry.js';
 import { likeness } from './lexicon.js';
 import { isKnown, tokensOf } from './tokens.js';
 
 const MIN_CONFIDENCE = 0.62;
-const PROSE_WORDS = 9;
+// Any pattern reads as something when it is turned, so turned text must be read more surely.
+const MIN_CONFIDENCE_TURNED = 0.82;
 
-const tidyText = (text) =>
-  text
+function tidyText({ text, confidence }) {
+  // A script that the model does not know comes out as unsure Chinese.
+  const legible = confidence < 0.9 ? text.replace(/\p{Script=Han}+/gu, ' ') : text;
+  return legible
     .replace(/[™®©]/g, ' ')
     .normalize('NFKC')
     .replace(/[△Λ](?=\p{Lu})|(?<=\p{Lu})[△Λ]/gu, 'A')
+    .replace(/(?<=\p{L}{3}) [Il1] (?=\p{L}{3})/gu, ' | ')
     .replace(/ ([,:;.])/g, '$1')
     .trim();
+}
+
+const wordCountOf = (text) => text.split(' ').filter((word) => /\p{L}/u.test(word)).length;
+
+function isSentence(text, tokens, knownShare) {
+  const words = wordCountOf(text);
+  const lowerCaseWords = text.match(/(?:^| )\p{Ll}/gu)?.length ?? 0;
+  if (words >= 5 && tokens.some((token) => token.prose)) return true;
+  return knownShare < 0.6 && (words >= 11 || (words >= 7 && lowerCaseWords > 0.6 * words));
+}
 
 function lineOf(reading) {
-  const text = tidyText(reading.text);
+  const text = tidyText(reading);
   const tokens = tokensOf(text, reading.confidence);
   const key = keyOf(text);
   const known = tokens
     .filter(isKnown)
-    .reduce((sum, token) => sum + token.key.length * (token.isGuess ? 0.6 : 1), 0);
-  const wordCount = text.split(' ').filter((word) => /\p{L}/u.test(word)).length;
-  const proseWords = tokens.filter((token) => token.prose).length;
-  const isMostlyUnknown = known < 0.6 * key.length;
+    .reduce((sum, token) => sum + token.key.length * (token.isGuess ? 0.3 : 1), 0);
   return {
     ...reading,
     text,
     key,
     tokens,
-    isProse:
-      (proseWords > 0 && wordCount >= 5) ||
-      (isMostlyUnknown && wordCount >= PROSE_WORDS && !/\p{Lu}\S* \p{Lu}\S* \p{Lu}/u.test(text)),
+    // Box heights swell with tilt and ascenders, so the width of a letter counts too.
+    size: reading.height ** 0.55 * ((1.6 * reading.width) / Math.max(text.length, 2)) ** 0.45,
+    isProse: isSentence(text, tokens, known / key.length),
     // More letters, read more surely, of more familiar words.
     worth: (key.length + 0.5 * known) * reading.confidence ** 5,
   };
@@ -41,35 +52,74 @@ function isSameLine(line, other) {
   if (Math.max(shareInside(line, other), shareInside(other, line)) < 0.5) return false;
   // A logo's loose box often covers the small print under it.
   const [small, large] = [line, other].sort((a, b) => a.height - b.height);
-  const isSmallPrint = large.height > 1.9 * small.height && small.confidence > 0.85;
-  return (
-    !isSmallPrint ||
-    small.key.length < 4 ||
-    large.key.includes(small.key) ||
-    likeness(small.key, large.key) > 0.4
+  const isSmallPrint =
+    large.height > 1.9 * small.height && small.confidence > 0.85 && small.key.length > 3;
+  return !isSmallPrint || large.key.includes(small.key) || likeness(small.key, large.key) > 0.4;
+}
+
+/** A look at a small scale may box a whole block of lines, and read a jumble. */
+function isJumble(line, candidates) {
+  const inside = candidates.filter(
+    (other) =>
+      other.confidence > line.confidence + 0.05 &&
+      other.height < 0.55 * line.height &&
+      shareInside(line, other) > 0.6,
+  );
+  return inside.some((a) =>
+    inside.some((b) => Math.abs(a.y - b.y) > 0.6 * Math.max(a.height, b.height)),
   );
 }
 
-/**
- * The best reading of each line, from top to bottom, with its `tokens`. Every look at the photo reads
- * the lines again; the readings that lost are kept as `others`.
- */
+/** Readings of the same letters share the tightest box, and the spacing that most of them saw. */
+function pooled(line, candidates) {
+  const same = candidates.filter(
+    (other) => other === line || (other.key === line.key && isSameLine(line, other)),
+  );
+  const [{ x, y, width, height, angle, size }] = same.sort((a, b) => a.height - b.height);
+  const votes = same.filter(({ text }) => text === line.text).length;
+  return { ...line, x, y, width, height, angle, size, worth: line.worth * (1 + 0.04 * votes) };
+}
+
+/** Not every line of a paragraph has a word that gives it away. */
+function spreadProse(lines) {
+  for (const [order, neighbourOf] of [
+    [lines, lineAbove],
+    [[...lines].reverse(), lineBelow],
+  ]) {
+    for (const line of order) {
+      const neighbour = neighbourOf(line, lines, 0.7);
+      const isWordy = wordCountOf(line.text) >= 5 || /^\p{Ll}.*\.$/u.test(line.text);
+      if (
+        neighbour?.isProse &&
+        isWordy &&
+        !line.text.includes(':') &&
+        Math.abs(Math.log(line.size / neighbour.size)) < 0.2
+      ) {
+        line.isProse = true;
+      }
+    }
+  }
+  return lines;
+}
+
+/** The best reading of each line, from top to bottom, with its `tokens` and the `size` of its type. */
 export function linesOf(readings) {
   const candidates = readings
-    .filter(({ confidence }) => confidence >= MIN_CONFIDENCE)
+    .filter(
+      ({ confidence, angle }) =>
+        confidence >= (Math.cos(angle) > 0.7 ? MIN_CONFIDENCE : MIN_CONFIDENCE_TURNED),
+    )
     .map(lineOf)
     .filter(({ key }) => key);
-  // Looks at a small scale draw loose boxes, so the same text takes its tightest one.
-  const tightened = candidates.map((line) => {
-    const [{ x, y, width, height, angle }] = candidates
-      .filter((other) => other === line || (other.key === line.key && isSameLine(line, other)))
-      .sort((a, b) => a.height - b.height);
-    return { ...line, x, y, width, height, angle, others: [] };
-  });
+  const ranked = candidates
+    .filter((line) => !isJumble(line, candidates))
+    .map((line) => pooled(line, candidates))
+    .sort((a, b) => b.worth - a.worth);
   const lines = [];
-  for (const line of tightened.sort((a, b) => b.worth - a.worth)) {
-    const winner = lines.find((kept) => isSameLine(kept, line));
-    (winner?.others ?? lines).push(line);
-  }
-  return lines.sort((a, b) => a.y - b.y);
+  for (const line of ranked) if (!lines.some((kept) => isSameLine(kept, line))) lines.push(line);
+  return spreadProse(lines.sort((a, b) => a.y - b.y));
 }
+
+/** The size of the label's ordinary small type. */
+export const bodySizeOf = (lines) =>
+  lines.map(({ size }) => size).sort((a, b) => a - b)[Math.floor(lines.length / 3)];

@@ -1,13 +1,14 @@
 import { lineAbove, lineBelow } from './geometry.js';
-import { isSameRoaster, roasterByClues } from './roaster.js';
+import { bodySizeOf } from './lines.js';
+import { isSameRoaster, ON_THE_SHELF, roasterByClues } from './roaster.js';
 import { titleOf } from './spelling.js';
 import {
   gapToLines,
+  hasAny,
   isGeneric,
   isOwnWord,
   isTrade,
   joinTitles,
-  sizeOf,
   titlesOf,
 } from './titles.js';
 import { isSeparator, splitWhere } from './tokens.js';
@@ -16,8 +17,6 @@ const TRUSTED_CLUE = 1.5;
 const MIN_NAME_SCORE = -1.2;
 const MIN_BRAND_SCORE = 0.2;
 
-const has = (title, ...kinds) =>
-  title.tokens.some((token) => kinds.some((kind) => token[kind] && !token.isGuess));
 const isOnly = (title, ...kinds) =>
   title.tokens.every((token) => isGeneric(token) || kinds.some((kind) => token[kind]));
 const isVertical = (title) => Math.abs(Math.sin(title.lines[0].angle)) > 0.8;
@@ -25,13 +24,12 @@ const clamp = (value, min, max) => Math.min(max, Math.max(min, value));
 
 /** What the scores need to know about the label as a whole. */
 function layoutOf(lines, factLines) {
-  const sizes = lines.map(sizeOf).sort((a, b) => a - b);
   const facts = [...new Set([...factLines, ...lines.filter((line) => line.caption)])];
   const span = (values) => Math.max(...values) - Math.min(...values);
   return {
     lines,
     facts,
-    bodySize: sizes[Math.floor(sizes.length / 3)],
+    bodySize: bodySizeOf(lines),
     extent: Math.max(
       span(lines.map(({ x }) => x)),
       span(lines.map(({ y }) => y)),
@@ -50,24 +48,33 @@ function remoteness(title, { facts, extent }) {
 
 const prominence = (title, { bodySize }) => clamp(Math.log2(title.size / bodySize), -0.6, 1.7);
 
-const doubt = (title) => 4 * Math.max(0, 0.95 - title.confidence) + (title.key.length < 4 ? 1 : 0);
+// Short scraps and slanting words are usually pieces of a drawing or a badge.
+const doubt = (title) =>
+  4 * Math.max(0, 0.95 - title.confidence) +
+  (title.key.length < 4 ? 1 : 0) +
+  (Math.abs(Math.sin(2 * title.lines[0].angle)) > 0.4 ? 0.5 : 0) +
+  // A slogan or an instruction.
+  0.8 * (title.tokens.some((token) => token.prose) || /[!"“]/.test(title.lines.at(-1).text)) +
+  0.4 *
+    Math.min(2, title.tokens.filter((token) => token.filler || token.bean || token.town).length);
 
 function nameScore(title, layout) {
   const isOwn = title.tokens.some(isOwnWord);
   const factsAbove = layout.facts.filter((line) => line.y < title.lines[0].y - line.height).length;
   return (
-    1.3 * prominence(title, layout) -
+    1.3 * Math.min(1.4, prominence(title, layout)) -
     1.5 * remoteness(title, layout) -
     0.7 * (factsAbove / Math.max(layout.facts.length, 1)) +
-    0.7 * has(title, 'farm') +
-    0.6 * has(title, 'country', 'region') +
-    0.6 * (isOwn && has(title, 'style')) +
-    0.4 * (isOwn && has(title, 'country') && has(title, 'variety', 'process')) -
+    0.7 * hasAny(title, 'farm') +
+    0.6 * hasAny(title, 'country', 'region') +
+    0.6 * (isOwn && hasAny(title, 'style')) +
+    0.7 * (isOwn && hasAny(title, 'country') && hasAny(title, 'variety', 'process')) -
     0.6 * isOnly(title, 'country') -
     0.6 * isOnly(title) -
     1.5 * (isOnly(title, 'process', 'fermentation') && !isOnly(title)) -
     0.5 * (isOnly(title, 'variety', 'process') && !isOnly(title)) -
-    0.5 * /[,%]/.test(title.lines[0].text) -
+    0.5 * title.lines[0].text.includes(',') -
+    1.5 * title.lines[0].text.includes('%') -
     0.8 * isVertical(title) -
     doubt(title)
   );
@@ -76,14 +83,16 @@ function nameScore(title, layout) {
 /** How much a title looks like a logo, going by its place alone. */
 function brandScore(title, layout) {
   if (!title.tokens.some(isOwnWord) || title.tokens.length > 4) return -Infinity;
-  if (has(title, 'country', 'region', 'variety', 'process', 'farm', 'style')) return -Infinity;
-  const isAtEdge = title.lines.includes(layout.top) || title.lines.includes(layout.lines.at(-1));
+  if (hasAny(title, 'country', 'region', 'variety', 'process', 'farm', 'style')) return -Infinity;
+
   return (
     0.6 * prominence(title, layout) +
     1.2 * remoteness(title, layout) +
-    0.5 * isAtEdge +
+    0.7 * title.lines.includes(layout.top) +
+    0.4 * title.lines.includes(layout.lines.at(-1)) +
     0.6 * isVertical(title) -
     0.3 * (title.tokens.length > 2) -
+    0.8 * title.tokens.every((token) => token.note || token.adjective) -
     doubt(title) -
     0.3
   );
@@ -91,14 +100,17 @@ function brandScore(title, layout) {
 
 /** A country or a style in large type takes the line beside it along: "Kenya" over "Gatina AA". */
 function withSubtitle(title, titles, lines) {
-  if (!isOnly(title, 'country')) return title;
+  if (!isOnly(title, 'country', 'region')) return title;
+  const smallest = isOnly(title, 'country') && hasAny(title, 'country') ? 0 : 0.85 * title.size;
   const titleOn = (line) => titles.find((other) => other !== title && other.lines.includes(line));
   const [under, over] = [
     lineBelow(title.lines.at(-1), lines, 1),
     lineAbove(title.lines[0], lines, 1),
   ].map(titleOn);
   const adds = (other) =>
-    other && !isOnly(other, 'process', 'fermentation') && other.tokens.length <= 5;
+    other?.size > smallest &&
+    other.tokens.length <= 5 &&
+    (isOnly(other) ? other.size > 0.75 * title.size : !isOnly(other, 'process', 'fermentation'));
   if (adds(under)) return joinTitles(title, under);
   return adds(over) ? joinTitles(over, title) : title;
 }
@@ -132,8 +144,8 @@ function bestPair(titles, layout) {
 function findRoaster(lines, titles, layout, shelfRoasters) {
   const clue = roasterByClues(lines, titles, shelfRoasters);
   if (clue?.strength >= TRUSTED_CLUE) {
-    const isSure = clue.strength >= 2.9 && clue.lines.every((line) => line.confidence > 0.9);
-    return { ...clue, confidence: clue.strength >= 6 || isSure ? 0.9 : 0.65 };
+    const isSure = clue.strength >= 2.8 && clue.clarity > 0.95;
+    return { ...clue, confidence: clue.strength >= ON_THE_SHELF || isSure ? 0.9 : 0.65 };
   }
   const brand = bestPair(titles, layout);
   return brand ? { ...brand, value: titleOf(brand.tokens), confidence: 0.5 } : null;
@@ -147,13 +159,17 @@ function findName(lines, titles, layout) {
   const fromTable = captionedName(lines, isWeak ? ['name', 'farm', 'producer'] : ['name']);
   if (fromTable || !best || best.score < MIN_NAME_SCORE) return fromTable;
   const title = withSubtitle(best.title, titles, lines);
+  const farm = isOnly(title, 'country') && captionedName(lines, ['farm']);
   const lead = best.score - Math.max(second?.score ?? 0, 0);
   const isSure =
     lead > 0.9 &&
     title.confidence > 0.95 &&
     title.tokens.some(isOwnWord) &&
     !title.tokens.some(isTrade);
-  return { value: titleOf(title.tokens), confidence: isSure ? 0.85 : 0.6 };
+  return {
+    value: [titleOf(title.tokens), farm?.value].filter(Boolean).join(' '),
+    confidence: isSure ? 0.85 : 0.6,
+  };
 }
 
 /** The coffee's name and its roaster, which compete for the same large text. */
@@ -161,7 +177,8 @@ export function findNameAndRoaster(lines, { factLines, spokenFor, shelfRoasters 
   const layout = layoutOf(lines, factLines);
   const roaster = findRoaster(lines, titlesOf(lines, spokenFor), layout, shelfRoasters);
   const titles = titlesOf(lines, [...spokenFor, ...(roaster?.lines ?? [])]).filter(
-    (title) => !roaster || !isSameRoaster(title.key, roaster.key),
+    (title) =>
+      !roaster || !(isSameRoaster(title.key, roaster.key) || roaster.key.includes(title.key)),
   );
   return { roaster, name: findName(lines, titles, layout) };
 }

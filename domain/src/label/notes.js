@@ -1,11 +1,13 @@
-import { lineAfter, lineBelow } from './geometry.js';
+import { lineAfter, lineBefore, lineBelow } from './geometry.js';
 import { capitalised } from './spelling.js';
 import { isKnown, isNumber, isSeparator, splitWhere } from './tokens.js';
 
 const MAX_NOTES = 8;
 const MAX_NOTE_WORDS = 4;
+const ROW_REACH = 12;
 
 const isFlavor = (token) => Boolean(token.note) && !token.cupQuality;
+const isNamedFlavor = (token) => isFlavor(token) && Boolean(token.note.wheelId) && !token.adjective;
 const isNoteWord = (token) => token.note || token.adjective || token.noteEnding || token.cupQuality;
 const isOtherFact = (token) =>
   !isNoteWord(token) &&
@@ -28,6 +30,16 @@ function noteShare(line) {
 const hasCue = (line) =>
   line.field === 'notes' || line.tokens.some((token) => token.caption === 'notes');
 
+/** Three or more short items with nothing but notes and unknown words in them. */
+function isPlainList(line) {
+  const items = splitWhere(wordsOf(line), (token) => isSeparator(token.gap));
+  return (
+    !line.isProse &&
+    items.length >= 3 &&
+    items.every((item) => item.length <= 3 && !item.some(isOtherFact))
+  );
+}
+
 function isNoteLine(line) {
   const flavors = wordsOf(line).filter(isFlavor).length;
   if (line.field === 'notes') return line.values.length > 0;
@@ -35,11 +47,12 @@ function isNoteLine(line) {
     noteShare(line) >= 0.5 ||
     flavors >= 3 ||
     (flavors >= 1 && hasCue(line)) ||
-    (flavors === 2 && noteShare(line) > 0.3)
+    (flavors === 2 && noteShare(line) > 0.3) ||
+    (flavors >= 1 && isPlainList(line))
   );
 }
 
-const isAlike = (line, other) => Math.abs(Math.log(line.height / other.height)) < 0.5;
+const isAlike = (line, other) => Math.abs(Math.log(line.size / other.size)) < 0.45;
 const endsOpen = ({ text, tokens }) => /[,&+/|]$/.test(text) || tokens.at(-1).link;
 
 /** Whether a line without enough known notes still goes on with the list above it. */
@@ -47,6 +60,7 @@ function continues(line, above, lines) {
   if (line.caption || line.field || !isAlike(line, above)) return false;
   if (noteShare(line) > 0) return line.isProse || above.isProse || !line.tokens.some(isOtherFact);
   if (line.tokens.some(isOtherFact) || line.isProse) return false;
+  if (line.tokens.every((token) => token.noteEnding)) return true;
   if (
     line.tokens.length > 1 &&
     line.tokens.some((token) => token.cupQuality) &&
@@ -62,12 +76,15 @@ function continues(line, above, lines) {
 function groupsOf(lines) {
   const groups = [];
   const isTaken = (line) => groups.some((group) => group.includes(line));
-  for (const first of lines.filter(isNoteLine)) {
+  const noteLines = lines.filter(isNoteLine);
+  // A row starts at its left, which may lie a little lower than the rest.
+  const rowStarts = noteLines.filter((line) => !lineBefore(line, noteLines, ROW_REACH));
+  for (const first of [...rowStarts, ...noteLines]) {
     if (isTaken(first)) continue;
     const group = [first];
     groups.push(group);
     for (const line of group) {
-      const [beside, under] = [lineAfter(line, lines, 5), lineBelow(line, lines, 2.2)];
+      const [beside, under] = [lineAfter(line, lines, ROW_REACH), lineBelow(line, lines, 2.2)];
       for (const next of [beside, under]) {
         if (!next || isTaken(next) || next.caption) continue;
         const isClose = next === lineBelow(line, lines, 1);
@@ -93,15 +110,24 @@ function tokensAcross(group) {
     const above = group[at - 1];
     const last = above?.tokens.at(-1);
     const isUnfinished =
-      last && (!last.note || (last.adjective && isFlavor(first)) || first.noteEnding);
+      last &&
+      ((!last.note && isFlavor(first)) ||
+        (last.adjective && isFlavor(first)) ||
+        first.noteEnding ||
+        (first.cupQuality && last.adjective));
     const wraps =
-      above && !endsOpen(above) && (isPunctuated ? isUnfinished : last.adjective && !last.note);
+      above &&
+      !endsOpen(above) &&
+      (isPunctuated
+        ? isUnfinished
+        : (last.adjective && !last.note) || (first.noteEnding && !first.note));
     return [{ ...first, gap: wraps ? ' ' : ',' }, ...rest];
   });
 }
 
 /** Without punctuation, a second flavour starts a new note: "Peach Brown Sugar", not "Peach Jam". */
 function startsNote(token, note) {
+  if (note.at(-1).link) return false;
   if (token.noteEnding || token.cupQuality) return note.some((word) => word.cupQuality);
   const isComplete = note.some((word) => (isFlavor(word) && !word.adjective) || word.cupQuality);
   return isComplete && Boolean(token.note || token.adjective);
@@ -143,9 +169,7 @@ function notesInProse(tokens) {
   );
   const notes = runs.filter((run) => run.some((token) => isFlavor(token) && !token.isGuess));
   // Sentences praise a coffee as "rich" and "smooth" around the notes that they name.
-  const named = notes.filter((note) =>
-    note.some((token) => token.note?.wheelId && !token.adjective && !token.cupQuality),
-  );
+  const named = notes.filter((note) => note.some(isNamedFlavor));
   return named.length >= 2 ? named : notes;
 }
 
@@ -158,7 +182,8 @@ const spell = (note) =>
           : token.text
         ).toLowerCase(),
       )
-      .join(' '),
+      .join(' ')
+      .replace(/(?<=\p{Script=Han}) /gu, ''),
   );
 
 function readGroup(group) {
@@ -176,7 +201,8 @@ function readGroup(group) {
     isCued,
     knownCount: known.length,
     score:
-      Math.min(known.length, 4) * (isSentence ? 0.6 : 1) +
+      Math.min(known.length - 0.4 * known.filter((note) => !note.some(isNamedFlavor)).length, 4) *
+        (isSentence ? 0.6 : 1) +
       (isCued ? 1.5 : 0) +
       0.1 * known.filter((note) => note.some((token) => token.note?.isEnglish)).length,
   };
@@ -187,8 +213,10 @@ export function findNotes(lines) {
   const [best] = groupsOf(lines)
     .map(readGroup)
     .filter(
-      ({ notes, knownCount, isCued, isSentence }) =>
-        (isCued && (knownCount > 0 || (!isSentence && notes.length > 1))) || knownCount >= 2,
+      ({ notes, knownCount, isCued, isSentence, lines: on }) =>
+        (knownCount > 0 && on.some(isPlainList)) ||
+        (isCued && (knownCount > 0 || (!isSentence && notes.length > 1))) ||
+        knownCount >= 2,
     )
     .sort((a, b) => b.score - a.score);
   if (!best) return null;

@@ -17,10 +17,15 @@ function strengthOf(token, line, lines) {
   // Colombia and Java are also varieties.
   if (token.field === 'variety' && (token.variety || token.country === 'Colombia')) return DOUBTFUL;
   if (token.field === 'origin') return CAPTIONED;
+  // A farmer called Salvador, a "Kenyan style" wash.
+  const isAside =
+    token.field === 'producer' ||
+    token.field === 'process' ||
+    (/^salvador$|(an|ese)$/.test(token.key) && token.country && token.spelling !== token.country);
   if (isContactLine(line) || line.tokens.some((word) => word.town)) return 0;
   if (ROASTING_COUNTRIES.has(token.country)) return DOUBTFUL;
   if (token.isGuess && token.key.length < 7) return token.country ? DOUBTFUL : 0;
-  return line.isProse || line.tokens.some((word) => word.roastery) ? IN_PROSE : PRINTED;
+  return line.isProse || isAside || line.tokens.some((word) => word.roastery) ? IN_PROSE : PRINTED;
 }
 
 function mentionsIn(lines) {
@@ -42,14 +47,26 @@ function strongest(mentions) {
   return mentions.filter(({ strength }) => strength >= best);
 }
 
+const isBlend = (lines) =>
+  lines.some(({ text }) => /blend|mischung|melange|mezcla|miscela/i.test(text));
+
+/** Outside a blend, regions of two countries mean that one is a chance likeness. */
+function agreeing(regions, lines) {
+  const support = ({ country }) =>
+    regions
+      .filter((other) => other.country === country)
+      .reduce((sum, { token }) => sum + token.key.length / (token.isGuess ? 3 : 1), 0);
+  const [best] = [...regions].sort((a, b) => support(b) - support(a));
+  return isBlend(lines) ? regions : regions.filter(({ country }) => country === best.country);
+}
+
 /** A blend may name one part by country and another by island: "Brazil & Sumatra". */
 function otherPartsOf(named, regions, lines) {
-  const isBlend = lines.some(({ tokens }) => tokens.some(({ key }) => key === 'blend'));
   return regions.filter(
     ({ token, line, strength }) =>
       strength >= PRINTED &&
       !token.isGuess &&
-      (isBlend ||
+      (isBlend(lines) ||
         (!token.variety && /[&+/%]/.test(line.text) && named.some((part) => part.line === line))),
   );
 }
@@ -61,11 +78,15 @@ export function findOrigin(lines) {
   const regions = strongest(mentions.filter(({ token }) => token.region));
   const isNamed =
     named.length > 0 && !(named[0].strength < PRINTED && regions[0]?.strength > named[0].strength);
-  const used = isNamed ? [...named, ...otherPartsOf(named, regions, lines)] : regions;
+  const used = isNamed
+    ? [...named, ...otherPartsOf(named, regions, lines)]
+    : agreeing(regions, lines);
   const countries = [...new Set(used.map(({ country }) => country))];
   if (countries.length === 0 || countries.length > MAX_COUNTRIES) return null;
 
-  const region = countries.length === 1 && regions.find(({ country }) => country === countries[0]);
+  const region =
+    countries.length === 1 &&
+    regions.find(({ country, token }) => country === countries[0] && /[a-z]/.test(token.key));
   const isSure =
     used.every(({ strength }) => strength >= IN_PROSE) &&
     used.some(({ token }) => !token.isGuess && !token.variety);

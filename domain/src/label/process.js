@@ -2,7 +2,27 @@ import { isSeparator } from './tokens.js';
 
 const [CAPTIONED, PRINTED, IN_PROSE] = [3, 2, 1];
 const NOT_A_PROCESS =
-  /\b(all|100 ?%|aromas?|produto|producto) ?natural|natural ?(flavou?r|sweet|ingredi|product|sugar|light|resource|habitat|forest|spring|wine|energy)/i;
+  /\b(all|100 ?%|aromas?|tueste|produto|producto) ?natural|natural ?(flavou?r|roast|sweet|ingredi|product|sugar|light|resource|habitat|forest|spring|wine|energy)/i;
+
+// Words that name a process only under its caption.
+const SHORTHAND = {
+  wet: { process: 'Washed' },
+  wash: { process: 'Washed' },
+  dry: { process: 'Natural' },
+  nature: { process: 'Natural' },
+  sundried: { process: 'Natural' },
+  cm: { fermentation: 'Carbonic maceration' },
+  sugarcane: { decaffeination: 'Sugarcane decaf' },
+};
+
+function withShorthand(line) {
+  const hasBase = line.tokens.some((token) => token.process);
+  return line.tokens.map((token) => {
+    const meaning =
+      token.field === 'process' && Object.hasOwn(SHORTHAND, token.key) && SHORTHAND[token.key];
+    return meaning && !(hasBase && meaning.process) ? { ...token, ...meaning } : token;
+  });
+}
 
 const methodOf = (token) => token.process ?? token.fermentation ?? token.decaffeination;
 
@@ -31,7 +51,7 @@ function strengthOf(token, line, noteLines) {
 export function findProcess(lines, noteLines) {
   const mentions = lines
     .flatMap((line) =>
-      line.tokens
+      withShorthand(line)
         .filter(methodOf)
         .map((token) => ({ token, line, strength: strengthOf(token, line, noteLines) })),
     )

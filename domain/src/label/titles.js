@@ -1,6 +1,6 @@
 import { isContactLine } from './contacts.js';
-import { gapBetween, lineAfter, lineBelow } from './geometry.js';
-import { isKnown, isNumber, keyOfTokens } from './tokens.js';
+import { gapBetween, lineAfter, lineBelow, lineRoundBend } from './geometry.js';
+import { isKnown, isNumber, keyOfTokens, spaced } from './tokens.js';
 
 const MIN_CONFIDENCE = 0.75;
 const MAX_WORDS = 10;
@@ -22,16 +22,21 @@ export const isGeneric = (token) =>
     token.town ||
     token.prose ||
     token.decaffeination ||
-    (token.caption && !token.note),
+    token.isCaption,
   ) || isNumber(token);
 
 /** A word that could only be somebody's choice of name. */
 export const isOwnWord = (token) =>
   isKnown(token)
-    ? Boolean(token.note || token.adjective || token.noteEnding) &&
+    ? Boolean(
+        token.note || token.adjective || token.noteEnding || token.caption || token.otherGoods,
+      ) &&
       !isGeneric(token) &&
       !token.process
     : /\p{L}{2}/u.test(token.key) && !isNumber(token);
+
+export const hasAny = ({ tokens }, ...kinds) =>
+  tokens.some((token) => !token.isGuess && kinds.some((kind) => token[kind]));
 
 function canBeTitle(line) {
   const { tokens, text, confidence } = line;
@@ -49,28 +54,22 @@ function canBeTitle(line) {
   );
 }
 
-/** Letter size: box heights swell with tilt and ascenders, so the width of a letter counts too. */
-export const sizeOf = (line) =>
-  line.height ** 0.65 * ((1.6 * line.width) / Math.max(line.text.length, 2)) ** 0.35;
-
 function titleOfLines(lines) {
-  const tokens = lines.flatMap((line) =>
-    line.tokens.map((token, at) => (at ? token : { ...token, gap: ' ' })),
-  );
+  const tokens = lines.flatMap((line) => line.tokens.map(spaced));
   return {
     lines,
     tokens,
     key: keyOfTokens(tokens),
-    size: Math.max(...lines.map(sizeOf)),
+    size: Math.max(...lines.map(({ size }) => size)),
     confidence: Math.min(...lines.map((line) => line.confidence)),
   };
 }
 
 /** Whether two lines are set in the same type, as the parts of one wrapped title are. */
-export function isSameType(line, other) {
+function isSameType(line, other) {
   const isCapitals = ({ text }) => !/\p{Ll}{2}/u.test(text);
-  const tolerance = isCapitals(line) === isCapitals(other) ? 0.22 : 0.1;
-  return Math.abs(Math.log(sizeOf(line) / sizeOf(other))) < tolerance;
+  const tolerance = isCapitals(line) === isCapitals(other) ? 0.25 : 0.1;
+  return Math.abs(Math.log(line.size / other.size)) < tolerance;
 }
 
 export const joinTitles = (...titles) => titleOfLines(titles.flatMap((title) => title.lines));
@@ -82,13 +81,16 @@ export const gapToLines = (title, lines) =>
 export function titlesOf(lines, spokenFor) {
   const free = lines.filter((line) => canBeTitle(line) && !spokenFor.includes(line));
   const isHeadline = (line) =>
-    line.heading && sizeOf(line) > 1.5 * sizeOf(line.heading) && line.field !== 'name';
+    line.heading && line.size > 1.5 * line.heading.size && line.field !== 'name';
   const untaken = new Set(free.filter((line) => !line.field || isHeadline(line)));
   const titles = [];
   const nextOf = (line) =>
-    [lineAfter(line, lines, 1.2), lineBelow(line, lines, 0.6)].find(
+    [lineAfter(line, lines, 1.2), lineRoundBend(line, lines), lineBelow(line, lines, 0.6)].find(
       (next) =>
-        untaken.has(next) && isSameType(line, next) && line.tokens.length + next.tokens.length <= 7,
+        untaken.has(next) &&
+        isSameType(line, next) &&
+        line.tokens.length + next.tokens.length <= 7 &&
+        !line.tokens.at(-1).roastery,
     );
   // A word that starts a row may lie a little lower than the one after it.
   const firsts = [...untaken].filter(

@@ -1,9 +1,9 @@
-import { keyOf, LONGEST_TERM_WORDS, phrasesOf } from '../vocabulary/terms.js';
+import { keyOf, LONGEST_TERM_WORDS, phrasesOf, wordsOf } from '../vocabulary/terms.js';
 import { exactTerm, nearTerm } from './lexicon.js';
 
 const LONGEST_GUESS_WORDS = 3;
 const MAX_GLUED_LETTERS = 40;
-const CLEARLY_READ = 0.985;
+const CLEARLY_READ = 0.96;
 const WORD = /\p{Script=Han}|(?:(?!\p{Script=Han})[\p{L}\p{N}])+(?:['’]\p{L}+)?/gu;
 
 /** Punctuation that parts one item of a list from the next. */
@@ -54,7 +54,7 @@ export function tokensOf(text, confidence) {
         run.slice(1).some(({ gap }) => /[^&]/.test(gap.trim()) && isSeparator(gap))
       )
         continue;
-      const term = lookUp(key);
+      const term = lookUp(key, run);
       if (!term) continue;
       const printed = run.map((word, at) => (at ? word.gap : '') + word.text).join('');
       const token = { ...term, text: printed, key, gap: run[0].gap, size };
@@ -66,15 +66,18 @@ export function tokensOf(text, confidence) {
   claim(LONGEST_TERM_WORDS, exactTerm, (taken) => taken.every((owner) => !owner));
   claim(
     LONGEST_GUESS_WORDS,
-    (key) => {
+    (key, run) => {
       const term = nearTerm(key, confidence > CLEARLY_READ);
-      return term && { ...term, isGuess: true };
+      // A short word would vanish among the mistakes, unless it belongs to the term.
+      const keepsShortWords =
+        term &&
+        run.every((word) => word.key.length > 2 || wordsOf(term.spelling).includes(word.key));
+      return keepsShortWords && { ...term, isGuess: true };
     },
-    // A guess may take in a known word ("Milk Chocolat"), but not a link, which would vanish in it.
-    (taken, run) =>
+    // A guess may take in a known word: "Milk Chocolat".
+    (taken) =>
       taken.some((owner) => !owner) &&
-      taken.every((owner) => !owner || (owner.size === 1 && !owner.isGuess)) &&
-      (run.length === 1 || run.every(({ key }) => key.length > 2)),
+      taken.every((owner) => !owner || (owner.size === 1 && !owner.isGuess)),
   );
   return words.flatMap((word, at) => {
     if (!owners[at]) return [word];
@@ -84,6 +87,9 @@ export function tokensOf(text, confidence) {
 
 export const isKnown = (token) => token.spelling !== undefined;
 export const isNumber = (token) => /^\d/.test(token.key) && !isKnown(token);
+/** A token that started its line, fit to follow another. */
+export const spaced = (token) =>
+  token.gap || /\p{Script=Han}/u.test(token.text) ? token : { ...token, gap: ' ' };
 export const keyOfTokens = (tokens) => tokens.map(({ key }) => key).join('');
 
 /** Tokens in runs, with a new run wherever `startsRun` says so. */

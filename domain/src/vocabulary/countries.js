@@ -24,7 +24,7 @@ const OTHER_SPELLINGS = {
   Guatemala: 'Guatemalan, Gwatemala, 危地马拉',
   Haiti: '',
   Honduras: 'Honduran, 洪都拉斯',
-  India: 'Indian, Indien, Inde, Indie',
+  India: 'Indian, Indien, Inde',
   Indonesia: 'Indonesian, Indonesien, Indonésie, Indonezja, Indonézia, 印度尼西亚, 印尼',
   Jamaica: 'Jamaican, Jamaika, Jamaïque, 牙买加',
   Kenya: 'Kenyan, Kenia, Keňa, 肯尼亚',

@@ -11,7 +11,7 @@ export const LABEL_WORDS = {
     Pražiareň, Kávépörkölő, Prăjitorie`,
   coffee: `Coffee, Coffees, Kaffee, Café, Cafés, Caffè, Koffie, Kaffe, Kahvi, Kawa, Káva, Kávé, Cafea,
     Kahve, Kopi, Kape, 咖啡`,
-  company: `Ltd, Limited, LLC, Inc, GmbH, Pty, Pte, Pvt, s.r.o., SRL, sp. z o.o., SAS, SARL, BV, ApS, Oy,
+  company: `Ltd, LLC, Inc, GmbH, Pty, Pte, Pvt, s.r.o., SRL, sp. z o.o., SAS, SARL, BV, ApS, Oy,
     Kft, Ltda, Sdn Bhd`,
   // Starts or ends the name of a farm, and so of a coffee.
   farm: `Finca, Fazenda, Hacienda, Sítio, Granja, Estate, Estates, Farm, Farms, Plantation, Village,
@@ -33,7 +33,7 @@ export const LABEL_WORDS = {
   // Printed on bags, but never their name.
   filler: `specialty, speciality, premium, quality, organic, bio, öko, ecológico, orgánico, biologique,
     ekologiskt, certified, fair trade, direct trade, rainforest alliance, usda, b corp, corporation, kosher,
-    halal, vegan, seasonal, limited edition, limited release, small batch, micro, artisan, artisanal, craft,
+    halal, vegan, seasonal, limited, limited edition, limited release, small batch, micro, artisan, artisanal, craft,
     gourmet, hand, handcrafted, freshly, locally, directly, ethically, sustainably, sourced, traded,
     sustainable, independent, especially, beans, bean, whole, ground, grains, bohnen, medium, light, dark,
     low, high, level, recyclable, recycle, recycled, compostable, biodegradable, packaging, bag, valve,
@@ -41,7 +41,7 @@ export const LABEL_WORDS = {
     qr, store, keep, cool, dry place, enjoy, thank you, est, estd, established, since, seit, depuis, desde,
     dal, sejak, oz, lb, lbs, kg, gr, gram, grams, gramm, gms, wt, meters, metres, msnm, mdpl, winner, award,
     great taste, cup of excellence, latin america, south america, central america, africa, east africa,
-    asia, series, collection, sample, www, com, instagram, facebook, follow us, brew, brewed, brewing`,
+    asia, naturally, nature, washing, sun dried, series, collection, sample, www, com, instagram, facebook, follow us, brew, brewed, brewing`,
   // What follows is where the roaster works, not where the coffee grew.
   madeIn: `roasted in, roasted and packed in, packed in, packaged in, made in, printed in, based in,
     crafted in, designed in, blended in, geröstet in, hergestellt in, torréfié en, torréfié à, tostado en,
@@ -54,7 +54,7 @@ export const LABEL_WORDS = {
     Cornwall, New York, NYC, Brooklyn, Chicago, Portland, Seattle, San Francisco, Los Angeles, Oakland,
     Boston, Austin, Denver, Toronto, Montréal, Vancouver, Calgary, Melbourne, Sydney, Brisbane, Auckland,
     Wellington, Tokyo, Kyoto, Osaka, Singapore, Hong Kong, Bangkok, Jakarta, Manila, Dubai, Cape Town,
-    California, Oregon, Texas, Canada, USA, UK, England, Scotland, Ireland, Germany, Deutschland, France,
+    British Columbia, New Mexico, California, Oregon, Texas, Canada, USA, UK, England, Scotland, Ireland, Germany, Deutschland, France,
     Italy, Italia, Spain, Sweden, Norway, Denmark, Netherlands, Poland, Switzerland, Austria, Japan, Korea`,
   // Packets of other goods.
   otherGoods: `tea, teas, tee, thé, teh, oolong, sencha, matcha, rooibos, pu-erh, chai, tisane, infusion,

@@ -1,0 +1,238 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { readRows } from './support/label.js';
+
+// Every roaster and coffee here is made up.
+const LAYOUTS = {
+  'a stacked logo over a named blend': [
+    [
+      '50 HERON',
+      '50 STREET',
+      '50 COFFEE',
+      '',
+      '60 NIGHT BUS',
+      'fruity | milk chocolate | syrupy',
+      'NET WT 12 OZ (340g)',
+    ],
+    {
+      roaster: 'Heron Street Coffee',
+      name: 'Night Bus',
+      tastingNotes: ['Fruity', 'Milk chocolate', 'Syrupy'],
+      weightG: 340,
+    },
+  ],
+  'a logo with no word of the trade, larger than the name': [
+    ['90 VOLTA', '', '36 Kiangoi AB', 'Kenya', 'Washed', 'Blackcurrant, Rhubarb, Lime'],
+    { roaster: 'Volta', name: 'Kiangoi AB', origin: 'Kenya', process: 'Washed' },
+  ],
+  'a roaster up the side': [
+    ['80 ^KESTREL', '', 'BOLIVIA', '34 LOS PINOS', 'PLUM', 'ROASTED HAZELNUT', 'TOFFEE'],
+    { roaster: 'Kestrel', name: 'Los Pinos', tastingNotes: ['Plum', 'Roasted hazelnut', 'Toffee'] },
+  ],
+  'a roaster only in a web address': [
+    ['50 Morning Tide', 'Espresso Blend', 'Brazil & Guatemala', '', 'www.oakmothcoffee.com'],
+    { roaster: 'Oakmoth Coffee', name: 'Morning Tide', origin: 'Brazil, Guatemala' },
+  ],
+  'a web address that tells the logo from the name': [
+    ['40 El Roble', 'Honduras', '60 TIN WREN', 'tinwren.co.uk'],
+    { roaster: 'Tin Wren', name: 'El Roble' },
+  ],
+  'a roaster in small print': [
+    [
+      '50 Sunday Best',
+      'Whole bean coffee',
+      '',
+      '14 Roasted and packed by Quill & Anvil Ltd, 4 Mill Road, Leeds',
+    ],
+    { roaster: 'Quill & Anvil', name: 'Sunday Best' },
+  ],
+  'a roaster named with a common word': [
+    ['60 METHOD', 'COFFEE ROASTERS', '', '40 Harvest Moon', 'Cocoa, Fig, Walnut', '250g'],
+    { roaster: 'Method Coffee Roasters', name: 'Harvest Moon' },
+  ],
+  'a country in large type, with the farm under it': [
+    ['24 LARKSPUR ROASTERY', '', '60 RWANDA', '28 Gitesi Hill', 'Red Bourbon | 1800 masl'],
+    { name: 'Rwanda Gitesi Hill', roaster: 'Larkspur Roastery' },
+  ],
+  'a label that is only a table': [
+    [
+      'Farm\tLa Lomita',
+      'Region\tNarino',
+      'Variety\tJava',
+      'Process\tHoney',
+      'Notes\tPapaya, Froot Loops',
+    ],
+    {
+      name: 'La Lomita',
+      origin: 'Colombia, Nariño',
+      process: 'Honey',
+      tastingNotes: ['Papaya', 'Froot loops'],
+      roaster: '',
+    },
+  ],
+  'a German label': [
+    [
+      '30 Kaffeerosterei Funke',
+      '',
+      '50 Waldgeist',
+      'Herkunft: Athiopien',
+      'Aufbereitung: gewaschen',
+      'Geschmack: Pfirsich, Honig & dunkle Schokolade',
+      'Rostdatum: 2. Mai 2025',
+      'MHD: 02.05.2026',
+      '1 kg',
+    ],
+    {
+      roaster: 'Kaffeerösterei Funke',
+      name: 'Waldgeist',
+      origin: 'Ethiopia',
+      process: 'Washed',
+      tastingNotes: ['Pfirsich', 'Honig', 'Dunkle schokolade'],
+      roastDate: '2025-05-02',
+      weightG: 1000,
+    },
+  ],
+  'a French label': [
+    [
+      '40 Brulerie des Quais',
+      '',
+      '44 La Palma',
+      'Perou - Lave',
+      'Notes: peche, the noir, chocolat au lait',
+    ],
+    {
+      roaster: 'Brûlerie Des Quais',
+      origin: 'Peru',
+      process: 'Washed',
+      tastingNotes: ['Pêche', 'Thé noir', 'Chocolat au lait'],
+    },
+  ],
+  'a supermarket bag': [
+    [
+      '80 BELLANOVA',
+      'TORINO, ITALIA, 1921',
+      '',
+      '56 GRAN SERATA',
+      '100% ARABICA',
+      'MEDIUM ROAST',
+      '500 g',
+    ],
+    { roaster: 'Bellanova', name: 'Gran Serata', origin: '', process: '' },
+  ],
+  'a name made of flavours': [
+    ['30 Ardent Coffee Co.', '', '60 Peaches & Cream', 'Apricot, Vanilla, Black Tea', 'Colombia'],
+    { name: 'Peaches & Cream', tastingNotes: ['Apricot', 'Vanilla', 'Black tea'] },
+  ],
+  'a name that wraps': [
+    ['50 SANTA', '50 TERESITA', 'EL SALVADOR', 'NATURAL', '', '30 fika works', 'coffee roasters'],
+    { name: 'Santa Teresita', roaster: 'Fika Works Coffee Roasters', process: 'Natural' },
+  ],
+  'a slogan larger than the name': [
+    ['50 WAKE UP, YOU!', '', '36 Chelbesa', 'Ethiopia', 'Washed', '', '24 Oxbow Coffee'],
+    { name: 'Chelbesa', roaster: 'Oxbow Coffee' },
+  ],
+  'a house blend': [
+    ['60 MAGPIE', 'COFFEE', '', '40 HOUSE BLEND', 'DARK ROAST', 'Rich & Smoky'],
+    { name: 'House Blend', roaster: 'Magpie Coffee' },
+  ],
+  'a coffee named only by its style': [
+    ['60 MAGPIE', 'COFFEE ROASTERS', '', '40 ESPRESSO', 'WHOLE BEAN', '250g'],
+    { name: 'Espresso' },
+  ],
+  'honey as a note': [
+    ['40 Kenya Thiriku', 'Grapefruit', 'Honey', 'Blackberry'],
+    { process: '', tastingNotes: ['Grapefruit', 'Honey', 'Blackberry'] },
+  ],
+  'honey as a process and as a note': [
+    ['40 Las Lajitas', 'Costa Rica | Catuai | Honey', '', 'Cherry, Honey, Almond'],
+    { process: 'Honey', tastingNotes: ['Cherry', 'Honey', 'Almond'] },
+  ],
+  'a honey process just above the notes': [
+    ['40 Las Lajitas', 'Costa Rica', 'Red Honey', 'Cherry, Toffee, Almond'],
+    { process: 'Red honey', tastingNotes: ['Cherry', 'Toffee', 'Almond'] },
+  ],
+  'brazil nut, and a roaster’s own country': [
+    ['40 Peru Cusco', 'Brazil Nut, Cocoa', 'Roasted in Mexico'],
+    { origin: 'Peru, Cusco', tastingNotes: ['Brazil nut', 'Cocoa'] },
+  ],
+  'Java as a variety': [
+    ['40 Finca Idealista', 'Nicaragua', 'Java, Anaerobic Natural'],
+    { origin: 'Nicaragua', process: 'Anaerobic natural' },
+  ],
+  'a blend of a country and an island': [
+    ['40 Anchor Blend', '60% Brazil Natural', '40% Sumatra Washed'],
+    { origin: 'Brazil, Indonesia', process: 'Natural, washed', name: 'Anchor Blend' },
+  ],
+  'notes in a sentence': [
+    [
+      '40 Burundi Heza',
+      '',
+      'This is a bright and juicy coffee with notes of ripe',
+      'strawberry, brown sugar and a hint of jasmine that we love.',
+      'It is made with all natural ingredients by our team.',
+    ],
+    { tastingNotes: ['Ripe strawberry', 'Brown sugar', 'Jasmine'], process: '' },
+  ],
+  'notes that wrap in the middle of one': [
+    ['40 Uganda Sipi', 'Tasting notes', 'Raspberry jam, dark', 'chocolate and orange', 'peel'],
+    { tastingNotes: ['Raspberry jam', 'Dark chocolate', 'Orange peel'] },
+  ],
+  'notes side by side with no punctuation': [
+    ['40 Guatemala Injertal', 'PLUM\tCACAO NIBS\tMARZIPAN'],
+    { tastingNotes: ['Plum', 'Cacao nibs', 'Marzipan'] },
+  ],
+  'notes whose spaces and commas were lost': [
+    ['40 Guatemala Injertal', 'REDAPPLE BROWNSUGAR LEMON CANDY'],
+    { tastingNotes: ['Red apple', 'Brown sugar', 'Lemon candy'] },
+  ],
+  'scales, which are not notes': [
+    ['40 Sumatra Gayo', 'ACIDITY\tBODY\tSWEETNESS', 'Wet Hulled'],
+    { tastingNotes: [], origin: 'Indonesia, Sumatra', process: 'Wet hulled' },
+  ],
+  'a decaf': [
+    ['40 Late Shift', 'Colombia', 'Process: Sugarcane EA Decaf', 'Caramel / Red Apple'],
+    { process: 'Sugarcane decaf', tastingNotes: ['Caramel', 'Red apple'] },
+  ],
+  'a Chinese label': [
+    ['40 埃塞俄比亚 耶加雪菲', '处理法：水洗', '风味：茉莉、柑橘、红茶', '净含量：200克'],
+    { origin: 'Ethiopia', process: 'Washed', tastingNotes: ['茉莉', '柑橘', '红茶'], weightG: 200 },
+  ],
+  'a brewing recipe beside the weight': [
+    ['40 Kenya Thiriku', 'Use 60g per litre of water', '8.8 oz / 250g'],
+    { weightG: 250 },
+  ],
+};
+
+const NOT_COFFEE = {
+  'a mug': ['60 BUT FIRST', '60 COFFEE'],
+  'a packet of tea': ['50 Misty Peak', 'Kenya', 'Loose leaf black tea', '100g'],
+  'a bar of chocolate': [
+    '50 Rio Verde',
+    '20 70% cacao',
+    'Ecuador',
+    'Notes of cherry, honey and malt',
+    '20 70 g',
+  ],
+  'a bottle of wine': [
+    '50 Chateau Lune',
+    'Notes of plum, cedar and vanilla',
+    '20 13.5% vol',
+    '750 ml',
+  ],
+  'a street sign': ['60 NO PARKING', 'Monday to Friday'],
+  nothing: [],
+};
+
+for (const [layout, [rows, expected]] of Object.entries(LAYOUTS)) {
+  test(`reads ${layout}`, () => {
+    const result = readRows(rows);
+    const read = Object.fromEntries(Object.keys(expected).map((field) => [field, result[field]]));
+    assert.deepEqual(read, expected);
+  });
+}
+
+for (const [thing, rows] of Object.entries(NOT_COFFEE)) {
+  test(`${thing} gives no coffee`, () => {
+    assert.deepEqual(Object.values(readRows(rows).confidence), [0, 0, 0, 0, 0, 0, 0]);
+  });
+}
