@@ -5,6 +5,7 @@ import fc from 'fast-check';
 import { CUPPING_GUIDE } from '../src/flavor/cuppingGuide.js';
 import {
   boundsOf,
+  categoriesInSight,
   CATEGORY_SEGMENTS,
   closeView,
   facing,
@@ -16,7 +17,14 @@ import { radians } from '../src/common/geo.js';
 import { pointAt, turnBetween, withinTurn } from '../src/flavor/polar.js';
 import { CUPPING_CATEGORIES } from '../src/flavor/schema.js';
 import { searchFlavors } from '../src/flavor/search.js';
-import { CATEGORIES, FLAVORS, flavorName, toggleNote, trailOf } from '../src/flavor/wheel.js';
+import {
+  CATEGORIES,
+  categoryOf,
+  FLAVORS,
+  flavorName,
+  toggleNote,
+  trailOf,
+} from '../src/flavor/wheel.js';
 import { anyNote } from './support/tastingArbitraries.js';
 
 const SEEDED = { seed: 6, numRuns: 300 };
@@ -56,6 +64,20 @@ test('a tap on the middle of a term finds that term, at any size and turn', () =
         assert.equal(segmentAt(middleOf(segment, view, turn), view, turn), segment);
       },
     ),
+    SEEDED,
+  );
+});
+
+test('whatever lies on screen up close belongs to a category that is drawn', () => {
+  const share = fc.double({ min: 0, max: 1, noNaN: true });
+  const side = fc.integer({ min: 280, max: 1100 });
+  fc.assert(
+    fc.property(side, side, share, share, fc.nat(360), (width, height, across, down, turn) => {
+      const view = closeView(width, height);
+      const segment = segmentAt({ x: across * width, y: down * height }, view, turn);
+      const drawn = categoriesInSight(view, turn).map(({ id }) => id);
+      assert.ok(!segment || drawn.includes(categoryOf(segment.id)));
+    }),
     SEEDED,
   );
 });

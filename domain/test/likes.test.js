@@ -18,7 +18,7 @@ test('origins and processes are grouped however they were typed', () => {
   const brews = [...'abcdddeee'].map((bagId) => brew(bagId < 'd' ? 5 : 3, { bagId }));
   const { origins, processes } = likesOf(tastingsOf(brews, []), bags);
   assert.deepEqual(lines(origins), ['Ethiopia 5 (3)', 'Brazil 3.5 (4)']);
-  assert.deepEqual(lines(processes), ['Washed 5 (3)', 'Pulped natural 3 (3)', 'Anaerobic 3 (3)']);
+  assert.deepEqual(lines(processes), ['Washed 5 (3)', 'Anaerobic 3 (3)', 'Pulped natural 3 (3)']);
   assert.equal(originCount(bags), 2);
   assert.equal(originCount([bag('f', 'house blend', ''), bag('g', 'House  Blend', '')]), 1);
 });

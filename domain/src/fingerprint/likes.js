@@ -1,39 +1,21 @@
 import { fold } from '../common/text.js';
 import { categoryOf } from '../flavor/wheel.js';
 import { countriesIn } from '../vocabulary/countries.js';
-import { BASE_PROCESSES, FERMENTATIONS } from '../vocabulary/processes.js';
-import { keyOf, phrasesOf, termsByMeaning, wordsOf } from '../vocabulary/terms.js';
+import { processesIn } from '../vocabulary/processes.js';
 import { MIN_CUPS, ratingsBy } from './ratings.js';
 
-const LONGEST_PROCESS_WORDS = 2;
+/**
+ * Reads a bag's field with the scan's vocabulary, so that "Guji, ethiopia" and "Äthiopien" are one
+ * origin. Text that the vocabulary lacks stands for itself, whatever its case and accents.
+ */
+const readerOf = (field, knownIn) => (bag) => {
+  const known = knownIn(bag[field]);
+  const typed = fold(bag[field]).replace(/(^|\s)\p{L}/gu, (start) => start.toUpperCase());
+  return known.length || !typed ? known : [typed];
+};
 
-/** Text that the vocabulary lacks stands for itself, whatever its case and accents. */
-const asTyped = (text) =>
-  [fold(text).replace(/(^|\s)\p{L}/gu, (start) => start.toUpperCase())].filter(Boolean);
-
-/** "Guji, ethiopia" and "Äthiopien" are one origin. A blend counts for each of its countries. */
-function originsOf({ origin }) {
-  const countries = countriesIn(origin);
-  return countries.length ? countries : asTyped(origin);
-}
-
-const PROCESS_BY_KEY = new Map(
-  termsByMeaning({ ...BASE_PROCESSES, ...FERMENTATIONS }).map(([term, name]) => [
-    keyOf(term),
-    name,
-  ]),
-);
-
-/** "Fully washed" and "gewaschen" are one process. "Anaerobic natural" counts for two. */
-function processesOf({ process }) {
-  const words = wordsOf(process);
-  const found = [];
-  for (const phrase of phrasesOf(words, LONGEST_PROCESS_WORDS)) {
-    const isWithin = ({ start, size }) => phrase.start >= start && phrase.start < start + size;
-    if (PROCESS_BY_KEY.has(phrase.key) && !found.some(isWithin)) found.push(phrase);
-  }
-  return found.length ? found.map(({ key }) => PROCESS_BY_KEY.get(key)) : asTyped(process);
-}
+const originsOf = readerOf('origin', countriesIn);
+const processesOf = readerOf('process', processesIn);
 
 export const originCount = (bags) => new Set(bags.flatMap(originsOf)).size;
 

@@ -1,11 +1,12 @@
 import { radians } from '../common/geo.js';
-import { pointAt, polarOf, withinTurn } from './polar.js';
+import { pointAt, polarOf, turnBetween, withinTurn } from './polar.js';
 import { CATEGORIES } from './wheel.js';
 
 // A small category takes the room of this many notes, so that a thumb can hit it.
 const LEAST_CATEGORY_ROOM = 8;
 const TOUCH_TARGET = 44;
 const RING_COUNT = 3;
+const SPARE_DEGREES = 10;
 
 const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);
 const leafCount = (term) => sum(term.children.map(leafCount)) || 1;
@@ -35,9 +36,6 @@ export const CATEGORY_SEGMENTS = SEGMENTS.filter(({ ring }) => ring === 0);
 
 const covers = ({ start, end }, angle) => start <= angle && angle < end;
 
-export const categoryIndexAt = (angle) =>
-  CATEGORY_SEGMENTS.findIndex((segment) => covers(segment, withinTurn(angle)));
-
 /** A view of the wheel is its `centre` on screen and the four `radii` that bound its rings. */
 export function wholeView(width, height) {
   const rim = Math.min(width, height, 520) / 2 - 8;
@@ -66,6 +64,15 @@ export function closeView(width, height) {
 
 /** The turn that brings an angle of the wheel to three o'clock, and also the reverse. */
 export const facing = (angle) => 90 - angle;
+
+/** The categories that a close view shows at this turn, or will within the next few degrees. */
+export function categoriesInSight({ centre }, turn) {
+  const reach = 90 - polarOf({ x: -centre.x, y: -centre.y }).angle + SPARE_DEGREES;
+  return CATEGORY_SEGMENTS.filter(
+    ({ start, end, middle }) =>
+      Math.abs(turnBetween(middle, facing(turn))) < (end - start) / 2 + reach,
+  );
+}
 
 export const boundsOf = (segment, { radii }) => ({
   start: segment.start,

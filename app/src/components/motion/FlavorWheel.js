@@ -1,14 +1,12 @@
 import {
-  CATEGORY_SEGMENTS,
+  categoriesInSight,
   closeView,
-  facing,
   wedgeBox,
   wholeView,
 } from '@coffee-guide/domain/flavor/layout';
-import { turnBetween } from '@coffee-guide/domain/flavor/polar';
 import { MAX_FLAVOR_NOTES } from '@coffee-guide/domain/flavor/wheel';
 import { useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
 import { useSize } from '../../hooks/useSize';
@@ -20,9 +18,6 @@ import { Touchable } from '../Touchable';
 import { useWheelMotion } from './useWheelMotion';
 import { WedgeArt, WholeWheel } from './wheelArt';
 
-// Up close, only the categories this near three o'clock are drawn. One picture of the whole
-// enlarged wheel would be a larger bitmap than Android draws.
-const DRAWN_DEGREES = 45;
 const PROMPT_HEIGHT = 72;
 
 /** Moves the origin to the wheel's centre, and scales a picture drawn for `view`, at any zoom. */
@@ -52,7 +47,10 @@ function Whole({ views, motion: { turn, zoom, drawnTurn }, chosen }) {
   }));
   const turned = useAnimatedStyle(() => ({ transform: [{ rotate: `${turn.get()}deg` }] }));
   return (
-    <Animated.View style={[aroundOrigin(2 * rim, 2 * rim), styles.centred, placed]}>
+    <Animated.View
+      testID="whole-wheel"
+      style={[aroundOrigin(2 * rim, 2 * rim), styles.centred, placed]}
+    >
       <Animated.View style={[StyleSheet.absoluteFill, turned]}>
         <WholeWheel view={views.whole} turn={drawnTurn} chosen={chosen} />
       </Animated.View>
@@ -68,6 +66,7 @@ function Whole({ views, motion: { turn, zoom, drawnTurn }, chosen }) {
   );
 }
 
+/** Each category is a picture of its own: the whole enlarged wheel is too large a bitmap for Android. */
 function Wedge({ category, views, motion: { turn, zoom }, chosen }) {
   const { left, width, height } = wedgeBox(category, views.close);
   const placed = useAnimatedStyle(() => ({
@@ -106,8 +105,6 @@ function Stage({ width, height, chosen, onToggle }) {
     [width, height],
   );
   const motion = useWheelMotion(views, onToggle);
-  const isNear = ({ start, end, middle }) =>
-    Math.abs(turnBetween(middle, facing(motion.drawnTurn))) < (end - start) / 2 + DRAWN_DEGREES;
   const drawn = { views, motion, chosen };
 
   return (
@@ -123,7 +120,7 @@ function Stage({ width, height, chosen, onToggle }) {
           {!motion.isClose && <Prompt room={height / 2 - views.whole.radii[3]} />}
           <Whole {...drawn} />
           {motion.isClose &&
-            CATEGORY_SEGMENTS.filter(isNear).map((category) => (
+            categoriesInSight(views.close, motion.drawnTurn).map((category) => (
               <Wedge key={category.id} category={category} {...drawn} />
             ))}
         </View>
@@ -153,7 +150,8 @@ export function FlavorWheel({ chosen, onToggle }) {
 }
 
 const styles = StyleSheet.create({
-  stage: { flex: 1, overflow: 'hidden' },
+  // A browser scrolls even a hidden overflow, as for find-in-page, and taps would then miss.
+  stage: { flex: 1, overflow: Platform.OS === 'web' ? 'clip' : 'hidden' },
   centred: { alignItems: 'center', justifyContent: 'center' },
   wedge: { pointerEvents: 'none' },
   zoomOut: {

@@ -61,7 +61,6 @@ export function useWheelMotion({ whole, close }, onToggle) {
   }
 
   const drag = Gesture.Pan()
-    .withTestId('wheel-drag')
     .minDistance(DRAG_SLOP)
     .onBegin(() => {
       caught.set(coasting.get());

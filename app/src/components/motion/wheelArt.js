@@ -109,7 +109,7 @@ export function WedgeArt({ category, view, chosen }) {
     <Svg width={width} height={height} viewBox={`${left} ${top} ${width} ${height}`}>
       <G transform={`rotate(${90 - category.middle})`} pointerEvents="auto">
         {segments.map((segment) => (
-          <G key={segment.id}>
+          <G key={segment.id} testID={`term:${segment.id}`}>
             <Slice segment={segment} view={view} chosen={chosen.includes(segment.id)} gap={2.5} />
             <WedgeLabel segment={segment} view={view} chosen={chosen.includes(segment.id)} />
           </G>

@@ -3,7 +3,7 @@ import { breakdownOf } from '@coffee-guide/domain/fingerprint/breakdown';
 import { PERIOD_NAMES, periodNamed } from '@coffee-guide/domain/fingerprint/tastings';
 import { percent } from '@coffee-guide/domain/fingerprint/weights';
 import { CATEGORIES, flavorName } from '@coffee-guide/domain/flavor/wheel';
-import { useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
 import { FlavorPills } from '../../components/flavor/FlavorPills';
@@ -18,13 +18,21 @@ import { useFingerprints, useTastingsLoading } from '../../hooks/useTastings';
 import { radius, space } from '../../theme';
 import { BrewSource, BagSource, CafeSource } from './sourceRows';
 
+// In points. The rows begin near the foot of the screen, so few are needed to open it.
+const DRAW_AHEAD = 100;
+
 const SOURCES = {
   brews: { label: 'Brews', Source: BrewSource, keyOf: ({ brew }) => brew.id },
   bags: { label: 'Bags', Source: BagSource, keyOf: ({ id }) => id },
   reviews: { label: 'Cafés', Source: CafeSource, keyOf: ({ review }) => review.shopId },
 };
 
-function Summary({ category, period, totalNotes, breakdown: { noteCount, subcategories, notes } }) {
+const Summary = memo(function Summary({
+  category,
+  period,
+  totalNotes,
+  breakdown: { noteCount, subcategories, notes },
+}) {
   return (
     <>
       <View accessible style={[styles.banner, { backgroundColor: flavorColor(category.id) }]}>
@@ -52,7 +60,7 @@ function Summary({ category, period, totalNotes, breakdown: { noteCount, subcate
       </Section>
     </>
   );
-}
+});
 
 function Breakdown({ category, period, navigation }) {
   const { noteCount, tastings } = useFingerprints()[period];
@@ -84,6 +92,7 @@ function Breakdown({ category, period, navigation }) {
     <List
       items={breakdown[kind]}
       keyOf={keyOf}
+      drawDistance={DRAW_AHEAD}
       renderRow={(source) => <Source {...source} />}
       header={
         <>

@@ -13,7 +13,7 @@ import { ShareFingerprint } from './ShareFingerprint';
 const TABS = [
   { value: 'flavors', label: 'Flavors' },
   { value: 'history', label: 'Over time' },
-  { value: 'likes', label: 'What you like' },
+  { value: 'likes', label: 'Likes' },
 ];
 
 export function FingerprintScreen({ route }) {

@@ -1,13 +1,13 @@
 import { countOf } from '@coffee-guide/domain/common/text';
 import { topNotes } from '@coffee-guide/domain/fingerprint/breakdown';
 import { percent, ranked } from '@coffee-guide/domain/fingerprint/weights';
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { FlavorPills } from '../../components/flavor/FlavorPills';
 import { Section } from '../../components/Section';
 import { CategoryRow } from './CategoryRow';
 import { OwnFingerprint } from './OwnFingerprint';
 
-export function FlavorsPane({ prints, period, onPeriodChange }) {
+export const FlavorsPane = memo(function FlavorsPane({ prints, period, onPeriodChange }) {
   const { noteCount, weights, tastings } = prints[period];
   const notes = useMemo(() => topNotes(tastings).slice(0, 8), [tastings]);
   return (
@@ -37,4 +37,4 @@ export function FlavorsPane({ prints, period, onPeriodChange }) {
       )}
     </>
   );
-}
+});

@@ -8,7 +8,7 @@ import {
 import { sharesInWords } from '@coffee-guide/domain/fingerprint/summary';
 import { percent, ranked } from '@coffee-guide/domain/fingerprint/weights';
 import { CATEGORIES } from '@coffee-guide/domain/flavor/wheel';
-import { useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { FlavorPills } from '../../components/flavor/FlavorPills';
@@ -90,7 +90,7 @@ function Month({ month, noteCount, weights }) {
   );
 }
 
-export function HistoryPane({ prints }) {
+export const HistoryPane = memo(function HistoryPane({ prints }) {
   const { weights, tastings } = prints.all;
   const months = useMemo(() => monthsOf(tastings), [tastings]);
   const [shown, setShown] = useState(MONTHS_AT_A_TIME);
@@ -110,7 +110,7 @@ export function HistoryPane({ prints }) {
       </Section>
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   shift: {

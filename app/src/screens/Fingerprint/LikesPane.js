@@ -3,7 +3,7 @@ import { countOf } from '@coffee-guide/domain/common/text';
 import { likesOf } from '@coffee-guide/domain/fingerprint/likes';
 import { MIN_CUPS } from '@coffee-guide/domain/fingerprint/ratings';
 import { flavorName } from '@coffee-guide/domain/flavor/wheel';
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { Meter } from '../../components/flavor/Meter';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
@@ -27,7 +27,7 @@ const GROUPS = [
   },
 ];
 
-export function LikesPane({ prints }) {
+export const LikesPane = memo(function LikesPane({ prints }) {
   const bags = useCollection('bags');
   const { tastings } = prints.all;
   const likes = useMemo(() => likesOf(tastings, bags), [tastings, bags]);
@@ -63,4 +63,4 @@ export function LikesPane({ prints }) {
       ))}
     </>
   );
-}
+});

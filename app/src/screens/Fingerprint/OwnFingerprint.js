@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { FingerprintPanel } from '../../components/flavor/FingerprintPanel';
 import { Skeleton } from '../../components/Skeleton';
 import { useTastingsLoading } from '../../hooks/useTastings';
 import { LogMore } from './LogMore';
 
-export function OwnFingerprint({ prints, period, onPeriodChange }) {
+export const OwnFingerprint = memo(function OwnFingerprint({ prints, period, onPeriodChange }) {
   const navigation = useNavigation();
   if (useTastingsLoading()) return <Skeleton rows={4} />;
   // The period switch shows once all time has a chart; until then there is one count to give.
@@ -20,4 +21,4 @@ export function OwnFingerprint({ prints, period, onPeriodChange }) {
       tooFew={<LogMore noteCount={prints[lacking].noteCount} period={lacking} />}
     />
   );
-}
+});

@@ -1,12 +1,12 @@
 import { countOf } from '@coffee-guide/domain/common/text';
 import { originCount } from '@coffee-guide/domain/fingerprint/likes';
+import { MIN_CUPS } from '@coffee-guide/domain/fingerprint/ratings';
 import { canModerate } from '@coffee-guide/domain/moderation/rules';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
 import { DetailScreen } from '../../components/DetailScreen';
-import { Facts } from '../../components/Facts';
 import { Row } from '../../components/Row';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
@@ -15,7 +15,7 @@ import { useRemote } from '../../hooks/useRemote';
 import { useFingerprints } from '../../hooks/useTastings';
 import { useUnsent } from '../../hooks/useUnsent';
 import { useUser } from '../../hooks/useUser';
-import { space } from '../../theme';
+import { colors, radius, space } from '../../theme';
 import { OwnFingerprint } from '../Fingerprint/OwnFingerprint';
 import { ShareFingerprint } from '../Fingerprint/ShareFingerprint';
 
@@ -43,7 +43,20 @@ function Stats() {
     { label: 'Reviews', value: useCollection('reviews').length },
     { label: 'Origins', value: useMemo(() => originCount(bags), [bags]) },
   ];
-  return <Facts facts={facts} columns={4.5} />;
+  return (
+    <View testID="own-stats" style={styles.stats}>
+      {facts.map(({ label, value }) => (
+        <View key={label} accessible style={styles.stat}>
+          <Text variant="heading" weight="bold">
+            {value}
+          </Text>
+          <Text variant="caption" tone="muted">
+            {label}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
 }
 
 /** Changes that need the user go above the fold; those that only wait go with the other rows. */
@@ -75,7 +88,7 @@ function FingerprintSection({ navigation }) {
       action={<ShareFingerprint print={prints[period]} period={period} />}
     >
       <OwnFingerprint prints={prints} period={period} onPeriodChange={setPeriod} />
-      {prints.all.tastings.length > 0 && (
+      {(prints.all.weights || prints.all.tastings.length >= MIN_CUPS) && (
         <Button
           kind="text"
           icon="insights"
@@ -112,7 +125,7 @@ export function ProfileScreen({ navigation }) {
       <Row
         icon="dynamic-feed"
         title="Feed"
-        subtitle="What friends are drinking, and top brewers near you"
+        subtitle="Friends’ cups and top brewers near you"
         chevron
         onPress={open('Feed')}
       />
@@ -122,7 +135,7 @@ export function ProfileScreen({ navigation }) {
         subtitle={counts?.requests ? `${countOf(counts.requests, 'request')} to answer` : undefined}
         tinted={counts?.requests > 0}
         chevron
-        onPress={open('Followers', { list: 'followers' })}
+        onPress={open('Followers', { list: counts?.requests ? 'requests' : 'followers' })}
       />
       {canModerate(user) && (
         <Row icon="gavel" title="Moderation" chevron onPress={open('Moderation')} />
@@ -135,5 +148,13 @@ export function ProfileScreen({ navigation }) {
 const styles = StyleSheet.create({
   identity: { flexDirection: 'row', alignItems: 'center', gap: space.lg, marginBottom: space.xs },
   words: { flex: 1 },
+  stats: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    paddingVertical: space.sm,
+    borderRadius: radius.md,
+    backgroundColor: colors.surface,
+  },
+  stat: { flexGrow: 1, minWidth: '25%', alignItems: 'center' },
   explore: { alignSelf: 'center' },
 });

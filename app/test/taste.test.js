@@ -1,0 +1,80 @@
+import { STARTING_CUPPING } from '@coffee-guide/domain/flavor/cuppingGuide';
+import {
+  boundsOf,
+  closeView,
+  facing,
+  SEGMENTS,
+  wholeView,
+} from '@coffee-guide/domain/flavor/layout';
+import { pointAt } from '@coffee-guide/domain/flavor/polar';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { shareAsync } from 'expo-sharing';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { CuppingField } from '../src/components/flavor/CuppingField';
+import { FlavorWheel } from '../src/components/motion/FlavorWheel';
+import { shareImage } from '../src/device/shareImage';
+
+const mockWrite = jest.fn();
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('expo-file-system', () => ({
+  Paths: { cache: 'file:///cache' },
+  File: jest.fn((folder, name) => ({ uri: `${folder}/${name}`, write: mockWrite })),
+}));
+
+const segment = (id) => SEGMENTS.find((each) => each.id === id);
+
+function tapOn(id, view, turn) {
+  const { inner, outer } = boundsOf(segment(id), view);
+  const { x, y } = pointAt(segment(id).middle + turn, (inner + outer) / 2);
+  const point = { x: x + view.centre.x, y: y + view.centre.y };
+  act(() =>
+    fireGestureHandler(
+      getByGestureTestId('wheel-tap'),
+      [State.BEGAN, State.ACTIVE, State.END].map((state) => ({ ...point, state })),
+    ),
+  );
+}
+
+test('a tap opens a category of the wheel, and the next one chooses a note', async () => {
+  const onToggle = jest.fn();
+  const layout = { width: 390, height: 600 };
+  render(<FlavorWheel chosen={[]} onToggle={onToggle} />);
+  fireEvent(screen.getByTestId('flavor-wheel'), 'layout', { nativeEvent: { layout } });
+
+  tapOn('floral', wholeView(layout.width, layout.height), 0);
+  await screen.findByTestId('term:floral/floral/rose', { includeHiddenElements: true });
+  expect(onToggle).not.toHaveBeenCalled();
+  // A tap during the zoom is ignored.
+  await waitFor(
+    () => {
+      tapOn(
+        'floral/floral/rose',
+        closeView(layout.width, layout.height),
+        facing(segment('floral').middle),
+      );
+      expect(onToggle.mock.calls).toEqual([['floral/floral/rose']]);
+    },
+    { timeout: 10_000 },
+  );
+});
+
+test('a slider’s float becomes a quarter point', async () => {
+  const onChange = jest.fn();
+  render(<CuppingField value={STARTING_CUPPING} onChange={onChange} />);
+  fireEvent(await screen.findByLabelText('Body'), 'valueChange', 8.2499995);
+  expect(onChange).toHaveBeenCalledWith({ ...STARTING_CUPPING, body: 8.25 });
+});
+
+test('a picture is written to the cache and handed to the share sheet', async () => {
+  const options = { fileName: 'print.png', title: 'Mine' };
+  await expect(shareImage({ toDataURL: (done) => done() }, options)).rejects.toThrow('Try again');
+  expect(shareAsync).not.toHaveBeenCalled();
+
+  await shareImage({ toDataURL: (done) => done('iVBORw0K') }, options);
+  expect(mockWrite).toHaveBeenCalledWith('iVBORw0K', { encoding: 'base64' });
+  expect(shareAsync).toHaveBeenCalledWith(
+    'file:///cache/print.png',
+    expect.objectContaining({ mimeType: 'image/png' }),
+  );
+});
