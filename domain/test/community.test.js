@@ -5,6 +5,7 @@ import { metresBetween } from '../src/common/geo.js';
 import { canPublish } from '../src/hub/rules.js';
 import { postInput } from '../src/hub/schema.js';
 import { casesOf, hidesPendingModeration } from '../src/moderation/rules.js';
+import { withFeedItem, withoutFeedItem } from '../src/social/feed.js';
 import { homesBox, livesNear } from '../src/social/topBrewers.js';
 import { canSeeActivity } from '../src/social/visibility.js';
 
@@ -87,4 +88,20 @@ test('reports of one thing make one case', () => {
       ['b', 1],
     ],
   );
+});
+
+test('a pushed item takes its place once, and waits for its page if that is not loaded', () => {
+  const item = (at, id = `id${at}`) => ({ kind: 'brew', id, at });
+  const pages = [
+    { items: [item('8'), item('6')], next: 'a' },
+    { items: [item('4'), item('2')], next: 'b' },
+  ];
+  const times = (changed) => changed.map(({ items }) => items.map(({ at }) => at).join(''));
+  assert.deepEqual(times(withFeedItem(pages, item('9'))), ['986', '42']);
+  assert.deepEqual(times(withFeedItem(pages, item('5'))), ['86', '542']);
+  assert.deepEqual(times(withFeedItem(pages, item('6'))), ['86', '42']);
+  assert.deepEqual(times(withFeedItem(pages, item('7', 'id2'))), ['876', '4']);
+  assert.deepEqual(times(withFeedItem(pages, item('1'))), ['86', '42']);
+  assert.deepEqual(times(withFeedItem([{ items: [], next: null }], item('1'))), ['1']);
+  assert.deepEqual(times(withoutFeedItem(pages, item('4'))), ['86', '2']);
 });

@@ -1,6 +1,7 @@
 import { methodOf } from '@coffee-guide/domain/brewing/methods';
 import { whenLabel } from '@coffee-guide/domain/common/days';
 import { flavorName } from '@coffee-guide/domain/flavor/wheel';
+import { overallOf } from '@coffee-guide/domain/reviews/shopView';
 import { useNavigation } from '@react-navigation/native';
 import { BagThumb } from '../../components/BagThumb';
 import { MethodThumb } from '../../components/brewing/MethodIcon';
@@ -14,7 +15,7 @@ const DESCRIPTIONS = {
   review: ({ shopName, vibe, quality, service, text }) => ({
     title: shopName,
     did: 'Reviewed',
-    rating: (vibe + quality + service) / 3,
+    rating: overallOf({ vibe, quality, service }),
     words: text,
     leading: <Thumb icon="storefront" />,
   }),

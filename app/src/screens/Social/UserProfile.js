@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Avatar } from '../../components/Avatar';
 import { EmptyState } from '../../components/EmptyState';
@@ -8,6 +9,7 @@ import { ScreenPlaceholder } from '../../components/ScreenPlaceholder';
 import { Section } from '../../components/Section';
 import { SyncNotice } from '../../components/SyncNotice';
 import { Text } from '../../components/Text';
+import { TopTabs } from '../../components/TopTabs';
 import { usePaged } from '../../hooks/usePaged';
 import { useRemote } from '../../hooks/useRemote';
 import { useUser } from '../../hooks/useUser';
@@ -18,10 +20,17 @@ import { aboutPerson } from './PersonRow';
 
 const STATS = { brews: 'Brews', bags: 'Bags', reviews: 'Reviews', followers: 'Followers' };
 
+const TABS = [
+  { value: 'activity', label: 'Activity' },
+  { value: 'fingerprint', label: 'Fingerprint' },
+];
+
 function Profile({ person, refresh }) {
   const isSelf = useUser()?.id === person.id;
   const { status, sync } = useFollow(person);
   const activity = usePaged(person.visible ? `/users/${person.id}/activity` : null);
+  const [tab, setTab] = useState('activity');
+  const showsFingerprint = person.visible && tab === 'fingerprint';
   const empty = person.visible
     ? { icon: 'coffee', title: 'Nothing yet', message: 'Reviews, brews and bags will show here.' }
     : {
@@ -35,9 +44,17 @@ function Profile({ person, refresh }) {
 
   return (
     <ActivityList
-      {...activity}
+      {...(!showsFingerprint && activity)}
       refresh={() => Promise.all([refresh(), person.visible && activity.refresh()])}
-      empty={<EmptyState {...empty} />}
+      empty={
+        showsFingerprint ? (
+          <Section flush>
+            <UserFingerprint userId={person.id} name={person.displayName} />
+          </Section>
+        ) : (
+          <EmptyState {...empty} />
+        )
+      }
       header={
         <>
           <Section>
@@ -62,12 +79,7 @@ function Profile({ person, refresh }) {
               />
             )}
           </Section>
-          {person.visible && (
-            <Section flush>
-              <UserFingerprint userId={person.id} name={person.displayName} />
-            </Section>
-          )}
-          {activity.items.length > 0 && <Section title="Recent" style={styles.lastHeading} />}
+          {person.visible && <TopTabs tabs={TABS} value={tab} onChange={setTab} />}
         </>
       }
     />
@@ -90,5 +102,4 @@ export function UserProfile({ route }) {
 
 const styles = StyleSheet.create({
   portrait: { alignItems: 'center', gap: space.xs, marginBottom: space.sm },
-  lastHeading: { paddingBottom: 0 },
 });
