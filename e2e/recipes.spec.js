@@ -69,6 +69,7 @@ test('every number in a guide follows its amount, and each method shows what it 
     [60, 120, 180, 240, 300].map((grams) => `Pour to ${grams} g`),
   );
   await expect(shown(page, 'Grind 18 g of coffee')).toBeVisible();
+  await expect(shown(page, 'Video by James Hoffmann')).toBeVisible();
   await checkScreen(page, 'guide');
 
   await field(page, 'Water').fill('900');

@@ -105,6 +105,33 @@ test('pause, skip and back work; each step sounds and vibrates until muted; the 
   await expect.poll(device).toEqual({ sounds: ['tick', 'step'], vibrations: 2, locks: 0 });
 });
 
+test('a long step ends with a notification, which pausing cancels', async ({ page, server }) => {
+  await page.addInitScript(() => {
+    window.notified = [];
+    Object.defineProperty(Notification, 'permission', { value: 'granted' });
+    navigator.serviceWorker.getRegistration = async () => ({
+      active: true,
+      showNotification: (title) => window.notified.push(title),
+    });
+  });
+  const notified = () => page.evaluate(() => window.notified);
+  await page.clock.install();
+  await openThreeSteps(page, server);
+  await button(page, 'Start timer').click();
+  await button(page, 'Pause').click();
+  await button(page, 'Back').click();
+  await page.getByRole('tab', { name: 'Brew' }).click();
+  await page.clock.fastForward('10:00');
+
+  await button(page, /^Morning cup Paused/).click();
+  await button(page, 'Resume').click();
+  await button(page, 'Back').click();
+  await expect(button(page, /^Morning cup Brewing/)).toBeVisible();
+  expect(await notified()).toEqual([]);
+  await page.clock.fastForward('03:05');
+  await expect.poll(notified).toEqual(['Morning cup: time is up']);
+});
+
 test('a 12-hour cold brew carries on while a V60 is timed', async ({ page, server }) => {
   const ann = await signIn(page, server, { path: '/get-ready?methodId=cold-brew' });
   await expect(button(page, 'Start timer')).toBeVisible();

@@ -13,15 +13,15 @@ const latestOf = (brews) =>
 const UNNAMED_COFFEE_MS = 21 * 86_400_000;
 
 /** The same coffee by the same method. Recent cups with no bag named are taken to be of one coffee. */
-const sameCoffee = (one, earlier) =>
-  one.methodId === earlier.methodId &&
-  one.bagId === earlier.bagId &&
+const sameCoffee = (one, other) =>
+  one.methodId === other.methodId &&
+  one.bagId === other.bagId &&
   (one.bagId != null ||
-    Date.parse(one.brewedAt) - Date.parse(earlier.brewedAt) < UNNAMED_COFFEE_MS);
+    Math.abs(Date.parse(one.brewedAt) - Date.parse(other.brewedAt)) < UNNAMED_COFFEE_MS);
 
-/** What the coach may learn from for `brew`, oldest first. */
-export const brewsBefore = (brew, brews) =>
-  oldestFirst(brews.filter((other) => sameCoffee(brew, other) && byTime(other, brew) < 0));
+/** What the coach learns from, oldest first. Later cups count too, so an old brew never leads back to one that failed. */
+export const otherCupsOf = (brew, brews) =>
+  oldestFirst(brews.filter((other) => sameCoffee(brew, other) && other.id !== brew.id));
 
 export function lastBrewLike({ methodId, bagId }, brews, now) {
   const next = { methodId, bagId, brewedAt: now.toISOString() };

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { adviceFor } from '../../src/brewing/coach/advice.js';
 import { nextChange } from '../../src/brewing/coach/nextChange.js';
-import { bestBrew, brewsBefore, dialInLog, ratingTrend } from '../../src/brewing/history.js';
+import { bestBrew, otherCupsOf, dialInLog, ratingTrend } from '../../src/brewing/history.js';
 import { brewInput, METHOD_IDS, TASTES } from '../../src/brewing/schema.js';
 import { UNITS } from '../../src/brewing/units.js';
 import { simulateDialIn } from './simulation.js';
@@ -123,9 +123,9 @@ test('in a simulation, at least 90% of runs reach the best grind within four bre
   }
 });
 
-test('the coach learns only from earlier brews of the same bag and method', () => {
+test('the coach learns only from brews of the same bag and method', () => {
   const brews = brewsOf('v60', {}, { bagId: 'other' }, { methodId: 'chemex' }, {}, {});
-  assert.deepEqual(brewsBefore(brews[3], brews.toReversed()), [brews[0]]);
+  assert.deepEqual(otherCupsOf(brews[3], brews.toReversed()), [brews[0], brews[4]]);
   const bagless = brewsOf(
     'v60',
     { bagId: null, brewedAt: '2025-01-01T08:00:00.000Z' },
@@ -133,7 +133,7 @@ test('the coach learns only from earlier brews of the same bag and method', () =
     {},
     { bagId: null },
   );
-  assert.deepEqual(brewsBefore(bagless[3], bagless), [bagless[1]]);
+  assert.deepEqual(otherCupsOf(bagless[3], bagless), [bagless[1]]);
 });
 
 test("a bag's log shows what changed since the last brew by the same method", () => {
@@ -162,4 +162,9 @@ test('the best brew is the top rating, then just right, then the latest', () => 
   assert.equal(bestBrew([]), null);
   assert.deepEqual(ratingTrend(brews, 10), [4, 4, 4, 2]);
   assert.deepEqual(ratingTrend(brews, 2), [4, 3]);
+});
+
+test('going back to an old brew does not suggest what failed since', () => {
+  const brews = brewsOf('v60', cup('sour', 29), cup('sour', 24), cup('bitter', 20));
+  assert.equal(nextChange(brews[0], otherCupsOf(brews[0], brews)).to, 22);
 });

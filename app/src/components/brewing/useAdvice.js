@@ -1,5 +1,5 @@
 import { adviceFor } from '@coffee-guide/domain/brewing/coach/advice';
-import { brewsBefore } from '@coffee-guide/domain/brewing/history';
+import { otherCupsOf } from '@coffee-guide/domain/brewing/history';
 import { useMemo } from 'react';
 import { useCollection } from '../../hooks/useCollection';
 import { useUnits } from './useUnits';
@@ -9,7 +9,7 @@ export function useAdvice(brew) {
   const brews = useCollection('brews');
   const units = useUnits();
   return useMemo(
-    () => (brew ? adviceFor(brew, brewsBefore(brew, brews), units) : null),
+    () => (brew ? adviceFor(brew, otherCupsOf(brew, brews), units) : null),
     [brew, brews, units],
   );
 }

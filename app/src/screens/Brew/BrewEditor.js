@@ -98,15 +98,13 @@ function BrewForm({ start, title, onSave, ...screen }) {
   const { draft, patch } = form;
   const [triedToSave, setTriedToSave] = useState(false);
   const bag = useRow('bags', draft.bagId);
-  const recipe = useRow('recipes', draft.recipeId);
   const { brew, errors } = readBrewDraft(draft, units, new Date());
 
   async function save() {
     setTriedToSave(true);
     const [problem] = Object.values(errors);
     if (problem) throw new PlainError(problem);
-    // Either may have been deleted while the timer ran.
-    await onSave({ ...brew, bagId: bag?.id ?? null, recipeId: recipe?.id ?? null });
+    await onSave(brew);
   }
 
   return (
@@ -188,8 +186,14 @@ function LogBrew({ sessionId, bagId, navigation }) {
   if (sessionId && !session) return <Missing what="timer" />;
 
   async function save(brew) {
-    // The brew takes its session's id, so one timer can never be logged twice.
-    const { id } = await client.create('brews', { ...brew, id: sessionId });
+    const { id } = await client.create('brews', {
+      ...brew,
+      // Sharing the session's id means that one timer can never be logged twice.
+      id: sessionId,
+      // Either may have been deleted while the timer ran.
+      bagId: client.row('bags', brew.bagId)?.id,
+      recipeId: client.row('recipes', brew.recipeId)?.id,
+    });
     if (session) remove(sessionId);
     navigation.replace('BrewDetail', { brewId: id });
   }

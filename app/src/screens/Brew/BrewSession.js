@@ -54,7 +54,7 @@ function RunningSession({ session, navigation }) {
   const { width, height } = useWindowDimensions();
   const focused = useIsFocused();
   const bag = useRow('bags', session.plan.bagId);
-  const state = useSessionState(session, 100);
+  const state = useSessionState(session, { smooth: true });
   useCues(state, muted);
 
   const { index, leftSec } = state;

@@ -8,6 +8,7 @@ import { DetailScreen } from '../../components/DetailScreen';
 import { Pill, Wrap } from '../../components/Pill';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
+import { VideoPlayer } from '../../components/video/VideoPlayer';
 import { colors, radius, space } from '../../theme';
 import { AmountSteppers } from './parts/AmountSteppers';
 import { CapacityNotice } from './parts/CapacityNotice';
@@ -105,6 +106,7 @@ function MethodGuide({ method, navigation }) {
         ))}
       </Section>
       <Section title="Watch it made">
+        <VideoPlayer url={method.video.url} title={method.video.title} />
         <Text variant="caption" tone="muted">
           Video by {method.video.creator}. {method.source}
         </Text>

@@ -97,7 +97,7 @@ function changeAdvice(change, { taste }, method, units) {
   const spent =
     usedUp.length > 0 && `The ${fieldName(usedUp.at(-1), method).toLowerCase()} has no room left.`;
   const byRatio = field === 'doseG' || field === 'waterG';
-  const then = bound && (byRatio ? 'An earlier ratio was' : `At ${text(bound.value)} it was`);
+  const then = bound && (byRatio ? 'At another ratio it was' : `At ${text(bound.value)} it was`);
   const lesson =
     bound?.taste === 'right'
       ? `${then} just right, so go back to that.`

@@ -7,7 +7,12 @@ import {
 } from '@coffee-guide/domain/brewing/plan';
 import { recipeInput } from '@coffee-guide/domain/brewing/schema';
 import { useAdvice } from '../../../components/brewing/useAdvice';
+import { useFirstLoad } from '../../../hooks/useCollection';
 import { useRow } from '../../../hooks/useRow';
+
+/** True while a new device is first reading what a plan can refer to. */
+export const useStillLoading = () =>
+  [useFirstLoad('recipes'), useFirstLoad('brews'), useFirstLoad('bags')].includes(true);
 
 const AMOUNTS = recipeInput.pick({ doseG: true, waterG: true });
 
@@ -29,6 +34,7 @@ export function useSourcePlan({ brewId, coached, recipeId, methodId, doseG, wate
   }
 
   const bag = useRow('bags', bagId ?? plan?.bagId);
+  if (useStillLoading() && (bagId || brewId || recipeId)) return undefined;
   // A finished bag is not carried into a new cup.
   return plan && { ...plan, bagId: bag && (bagId || bag.status === 'active') ? bag.id : null };
 }

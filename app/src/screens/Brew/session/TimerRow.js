@@ -8,7 +8,7 @@ import { useSessionState } from './useSessionState';
 
 export function TimerRow({ session }) {
   const navigation = useNavigation();
-  const { phase, index, leftSec } = useSessionState(session, 500);
+  const { phase, index, leftSec } = useSessionState(session);
   const { methodId, name, steps } = session.plan;
   const finished = phase === 'finished';
   const running = leftSec > 0 ? 'Brewing' : 'Time is up';

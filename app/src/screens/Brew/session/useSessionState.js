@@ -2,14 +2,20 @@ import { readSession } from '@coffee-guide/domain/brewing/session';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useReducer } from 'react';
 
-/** Where a session stands, read from the clock again every `everyMs` while its screen is in front. */
-export function useSessionState(session, everyMs) {
+// The ring of a longer step moves too slowly to need more than the digits do.
+const SMOOTH_STEP_SECONDS = 60;
+
+/** Where a session stands, read from the clock again and again while its screen is in front. */
+export function useSessionState(session, { smooth } = {}) {
+  const state = readSession(session, new Date().getTime());
   const ticking = useIsFocused() && session.runningSince != null;
+  const everyMs =
+    smooth && session.plan.steps[state.index].seconds <= SMOOTH_STEP_SECONDS ? 100 : 250;
   const [, redraw] = useReducer((count) => count + 1, 0);
   useEffect(() => {
     if (!ticking) return undefined;
     const timer = setInterval(redraw, everyMs);
     return () => clearInterval(timer);
   }, [ticking, everyMs]);
-  return readSession(session, new Date().getTime());
+  return state;
 }
