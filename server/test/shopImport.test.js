@@ -169,12 +169,14 @@ test('finds the id where each tool puts it, and takes no row number for one', ()
   }
 });
 
-test('a file without ids can be imported twice', async (t) => {
+test('a file without ids can be imported twice, and be followed by one with ids', async (t) => {
   const { load } = await setUp(t);
   const content = collection([0, 1].map((row) => feature(row, cafe(`Café ${row}`), point(1, 1))));
   await load(content);
   const { cafes, unchanged, withoutId } = await load(content);
   assert.deepEqual([cafes, unchanged, withoutId], [2, 2, 2]);
+  const { added, adopted } = await load(overpass([node(1, 1, 1, cafe('Café 0'))]));
+  assert.deepEqual([added, adopted], [0, 1]);
 });
 
 test('importing again updates by source id, keeps reviews, and adopts a member’s shop', async (t) => {

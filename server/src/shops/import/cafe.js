@@ -60,6 +60,9 @@ function addressOf(tags, point) {
     .join(', ');
 }
 
+/** Starts the stand-in source id, made of position and name, of a café whose file gives none. */
+export const NO_SOURCE_ID = 'place/';
+
 // An editor gives negative ids to what it has not uploaded, and reuses them in the next file.
 export const hasSourceId = ({ type, id }) => typeof type === 'string' && id > 0;
 
@@ -75,7 +78,7 @@ export function cafeFrom(element) {
   return {
     sourceId: hasSourceId(element)
       ? `${type}/${id}`
-      : `place/${lat.toFixed(5)},${lng.toFixed(5)}/${fold(name)}`,
+      : `${NO_SOURCE_ID}${lat.toFixed(5)},${lng.toFixed(5)}/${fold(name)}`,
     name,
     lat,
     lng,

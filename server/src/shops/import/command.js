@@ -5,7 +5,7 @@ const LINES = [
   ['added', 'new'],
   ['updated', 'updated'],
   ['unchanged', 'unchanged'],
-  ['adopted', 'matched to a café that a member had added'],
+  ['adopted', 'matched by name and position to a café that was already here'],
   ['withoutId', 'without an OpenStreetMap id, so known by name and position'],
 ];
 const SKIPPED_LINES = [

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { DUPLICATE_RADIUS_M, findDuplicate } from '@coffee-guide/domain/shops/shop';
 import { lock } from '../../db/lock.js';
 import { cellOf, cellsAround, claimCells, inSlices } from '../cells.js';
+import { NO_SOURCE_ID } from './cafe.js';
 
 const MAP_COLUMNS = ['sourceId', 'name', 'lat', 'lng', 'cell', 'address', 'hours', 'amenities'];
 
@@ -11,17 +12,19 @@ const selectWhereIn = (trx, column) => (values) =>
     .select(['id', ...MAP_COLUMNS])
     .where(column, 'in', values);
 
-/** Gives each member-added shop's id to the nearest new café that is the same place. */
-async function adoptMembersShops(trx, cafes, cells) {
-  const membersShops = await inSlices(cells, (slice) =>
-    // An expression, so that neither database walks every member-added shop by sourceId's index.
-    selectWhereIn(
-      trx,
-      'cell',
-    )(slice).where((eb) => eb.fn.coalesce('sourceId', eb.val('')), '=', ''),
+const hasNoSourceId = (eb) =>
+  eb(eb.fn.coalesce('sourceId', eb.val(NO_SOURCE_ID)), 'like', `${NO_SOURCE_ID}%`);
+
+/**
+ * A shop that a member added, or that came without an OpenStreetMap id, hands its id to the nearest
+ * new café that is the same place. Gives the cafés that remain new.
+ */
+async function adoptShops(trx, cafes, cells, alreadyMatched) {
+  const rows = await inSlices(cells, (slice) =>
+    selectWhereIn(trx, 'cell')(slice).where(hasNoSourceId),
   );
   const unclaimed = new Set(cafes);
-  for (const shop of membersShops) {
+  for (const shop of rows.filter(({ sourceId }) => !alreadyMatched.has(sourceId))) {
     const cafe = findDuplicate(shop, [...unclaimed]);
     if (!cafe) continue;
     cafe.id = shop.id;
@@ -52,7 +55,7 @@ export const saveCafes = (db, batch) =>
     }
     await claimCells(trx, touched);
 
-    const added = await adoptMembersShops(trx, unseen, [...touched]);
+    const added = await adoptShops(trx, unseen, [...touched], stored);
     // Ids that start alike land on the same pages of the index, which makes a large import far faster.
     const prefix = randomUUID().slice(0, 8);
     for (const cafe of added) cafe.id = prefix + randomUUID().slice(8);
