@@ -1,5 +1,8 @@
-module.exports = (api) => ({
-  presets: ['babel-preset-expo'],
+const PLUGINS = {
   // Bundles only the Paper components in use.
-  plugins: api.env('production') ? ['react-native-paper/babel'] : [],
-});
+  production: ['react-native-paper/babel'],
+  // Jest runs CommonJS, where import() is not available.
+  test: ['@babel/plugin-transform-dynamic-import'],
+};
+
+module.exports = (api) => ({ presets: ['babel-preset-expo'], plugins: PLUGINS[api.env()] ?? [] });

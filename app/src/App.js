@@ -1,12 +1,15 @@
 import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Column } from './components/Column';
 import { ErrorBoundary } from './components/ErrorBoundary';
 import { LoadFailure } from './components/LoadFailure';
 import { Overlays } from './components/Overlays';
+import { startCrashReports } from './device/crashReports';
 import { useLaunch } from './device/launch';
 import { DataProvider } from './hooks/DataProvider';
+import { useServerOptions } from './hooks/useServerOptions';
 import { useSession } from './hooks/useSession';
 import { useUser } from './hooks/useUser';
 import { paperTheme } from './libraryThemes';
@@ -27,11 +30,20 @@ function Gate() {
   return <Navigator key={user.id} />;
 }
 
+function CrashReports() {
+  const { sentryDsn } = useServerOptions();
+  useEffect(() => {
+    if (sentryDsn) startCrashReports(sentryDsn);
+  }, [sentryDsn]);
+  return null;
+}
+
 export function App() {
   return (
     <SafeAreaProvider>
       <PaperProvider theme={paperTheme}>
         <StatusBar style="dark" />
+        <CrashReports />
         <Column>
           <ErrorBoundary>
             <DataProvider>

@@ -1,6 +1,7 @@
 import { withoutPrivateData } from '../utils/crashEvent';
 
 let sentry;
+const earlyCrashes = [];
 
 async function load(dsn) {
   const Sentry = await import('@sentry/react-native');
@@ -17,11 +18,13 @@ async function load(dsn) {
   return Sentry;
 }
 
+export async function reportCrash(error) {
+  if (sentry) (await sentry)?.captureException(error);
+  else earlyCrashes.push(error);
+}
+
 /** Sentry's code is fetched only when the server gives a DSN. */
 export function startCrashReports(dsn) {
   sentry ??= load(dsn).catch((error) => console.warn('Crash reports are off.', error));
-}
-
-export async function reportCrash(error) {
-  (await sentry)?.captureException(error);
+  earlyCrashes.splice(0).forEach(reportCrash);
 }

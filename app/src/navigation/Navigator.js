@@ -1,9 +1,12 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useEffect, useState } from 'react';
 import { ErrorBoundary } from '../components/ErrorBoundary';
+import { lazyComponent } from '../components/lazyComponent';
+import { useOnline } from '../hooks/useOnline';
 import { navigationTheme } from '../libraryThemes';
-import { Services } from '../Services';
+import { MapTab } from '../screens/Map/MapTab';
 import { linking, STACK, TABS } from './routes';
 import { startState } from './startState';
 import { TabBar } from './TabBar';
@@ -12,13 +15,37 @@ const Tab = createBottomTabNavigator();
 const Stack = createNativeStackNavigator();
 
 const NO_HEADER = { headerShown: false };
+const FIRST_SCREEN_HEAD_START_MS = 400;
 const documentTitle = {
   formatter: (options) => [options?.title, 'Coffee Guide'].filter(Boolean).join(' · '),
 };
 
+const LaterScreen = lazyComponent(async () => (await import('./laterScreens')).ScreenOfRoute);
+
+/** Fetches the other screens once the first has had its turn, and again after each reconnection. */
+function LaterServices() {
+  const online = useOnline();
+  const [loaded, setLoaded] = useState({});
+  useEffect(() => {
+    const timer = setTimeout(() => {
+      LaterScreen.preload();
+      import('./laterScreens').then(setLoaded, () =>
+        console.warn('The other screens have not loaded yet'),
+      );
+    }, FIRST_SCREEN_HEAD_START_MS);
+    return () => clearTimeout(timer);
+  }, [online]);
+  return loaded.Services ? <loaded.Services /> : null;
+}
+
 const screensOf = ({ Screen }, routes) =>
-  routes.map(({ name, title, getComponent, options }) => (
-    <Screen key={name} name={name} getComponent={getComponent} options={{ title, ...options }} />
+  routes.map(({ name, title }) => (
+    <Screen
+      key={name}
+      name={name}
+      component={name === 'MapTab' ? MapTab : LaterScreen}
+      options={{ title }}
+    />
   ));
 
 const guarded = ({ children, navigation }) => (
@@ -51,7 +78,7 @@ export function Navigator() {
         <Stack.Screen name="Tabs" component={Tabs} />
         {screensOf(Stack, STACK)}
       </Stack.Navigator>
-      <Services />
+      <LaterServices />
     </NavigationContainer>
   );
 }

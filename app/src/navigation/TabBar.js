@@ -8,7 +8,7 @@ import { TABS } from './routes';
 export function TabBar({ state, navigation, insets }) {
   return (
     <View role="tablist" aria-label="Main" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      {TABS.map(({ name, label, icon }, index) => {
+      {TABS.map(({ name, title: label, icon }, index) => {
         const selected = index === state.index;
         const tone = selected ? 'primary' : 'muted';
         return (

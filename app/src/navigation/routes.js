@@ -1,47 +1,46 @@
-import { routes as ar } from '../screens/AR/routes';
-import { routes as brew } from '../screens/Brew/routes';
-import { routes as fingerprint } from '../screens/Fingerprint/routes';
-import { routes as hub } from '../screens/Hub/routes';
-import { routes as map } from '../screens/Map/routes';
-import { routes as moderation } from '../screens/Moderation/routes';
-import { routes as profile } from '../screens/Profile/routes';
-import { routes as scan } from '../screens/Scan/routes';
-import { routes as settings } from '../screens/Settings/routes';
-import { routes as shelf } from '../screens/Shelf/routes';
-import { routes as shop } from '../screens/Shop/routes';
-import { routes as social } from '../screens/Social/routes';
-import { routes as unsent } from '../screens/Unsent/routes';
-
-const TAB_BAR = [
-  { name: 'MapTab', label: 'Map', icon: 'map' },
-  { name: 'BrewTab', label: 'Brew', icon: 'coffee-maker' },
-  { name: 'ShelfTab', label: 'Shelf', icon: 'shelves' },
-  { name: 'HubTab', label: 'Hub', icon: 'auto-stories' },
-  { name: 'ProfileTab', label: 'Profile', icon: 'person' },
+export const TABS = [
+  { name: 'MapTab', path: '', title: 'Map', icon: 'map' },
+  { name: 'BrewTab', path: 'brew', title: 'Brew', icon: 'coffee-maker' },
+  { name: 'ShelfTab', path: 'shelf', title: 'Shelf', icon: 'shelves' },
+  { name: 'HubTab', path: 'hub', title: 'Hub', icon: 'auto-stories' },
+  { name: 'ProfileTab', path: 'profile', title: 'Profile', icon: 'person' },
 ];
 
-// A route is {name, path, title, getComponent}; getComponent defers loading a screen's module.
-const ROUTES = [
-  map,
-  shop,
-  ar,
-  brew,
-  shelf,
-  scan,
-  hub,
-  social,
-  moderation,
-  profile,
-  fingerprint,
-  settings,
-  unsent,
-].flat();
-
-export const TABS = TAB_BAR.flatMap((tab) =>
-  ROUTES.filter(({ name }) => name === tab.name).map((route) => ({ ...route, ...tab })),
-);
-
-export const STACK = ROUTES.filter(({ name }) => !TAB_BAR.some((tab) => tab.name === name));
+/** The screens pushed above the tabs. laterScreens.js says where each one's code is. */
+export const STACK = [
+  { name: 'AddShop', path: 'add-cafe', title: 'Add a café' },
+  { name: 'ShopDetail', path: 'cafes/:shopId', title: 'Café' },
+  { name: 'ReviewEditor', path: 'cafes/:shopId/review', title: 'Review' },
+  { name: 'ShopPhotos', path: 'cafes/:shopId/photos', title: 'Photos' },
+  { name: 'OfferingEditor', path: 'cafes/:shopId/offering', title: 'Add offering' },
+  { name: 'AR', path: 'look-around', title: 'Look around' },
+  { name: 'Guide', path: 'guides/:methodId', title: 'Guide' },
+  { name: 'RecipeDetail', path: 'recipes/:recipeId', title: 'Recipe' },
+  { name: 'RecipeEditor', path: 'recipe-editor', title: 'Recipe' },
+  { name: 'BrewSetup', path: 'get-ready', title: 'Get ready' },
+  { name: 'BrewSession', path: 'timer/:sessionId', title: 'Timer' },
+  { name: 'BrewEditor', path: 'log', title: 'Log a brew' },
+  { name: 'BrewDetail', path: 'brews/:brewId', title: 'Brew' },
+  { name: 'BrewHistory', path: 'brews', title: 'Brew history' },
+  { name: 'BagEditor', path: 'bag-editor', title: 'Bag' },
+  { name: 'BagDetail', path: 'bags/:bagId', title: 'Bag' },
+  { name: 'Scan', path: 'scan', title: 'Scan a bag' },
+  { name: 'MyPosts', path: 'my-posts', title: 'My posts' },
+  { name: 'Post', path: 'posts/:postId', title: 'Post' },
+  { name: 'PostEditor', path: 'write', title: 'Write a post' },
+  { name: 'ExpertApplication', path: 'apply', title: 'Apply as an expert' },
+  { name: 'Feed', path: 'friends', title: 'Friends' },
+  { name: 'UserProfile', path: 'people/:userId', title: 'Profile' },
+  { name: 'Followers', path: 'followers', title: 'Followers' },
+  { name: 'Report', path: 'report/:targetType/:targetId', title: 'Report' },
+  { name: 'Moderation', path: 'moderation', title: 'Moderation' },
+  { name: 'Fingerprint', path: 'fingerprint', title: 'Flavor fingerprint' },
+  { name: 'FlavorCategory', path: 'fingerprint/:categoryId', title: 'Flavor category' },
+  { name: 'Settings', path: 'settings', title: 'Settings' },
+  { name: 'ProfileEditor', path: 'settings/profile', title: 'Your profile' },
+  { name: 'Credits', path: 'credits', title: 'Credits' },
+  { name: 'Unsent', path: 'unsent', title: 'Unsent changes' },
+];
 
 const pathsOf = (routes) => Object.fromEntries(routes.map(({ name, path }) => [name, path]));
 

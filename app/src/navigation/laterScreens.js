@@ -1,0 +1,48 @@
+// Everything but Sign-in and the map. On the web this is one download, made after the first screen
+// shows, and each screen's module runs only when that screen is first opened.
+import { createElement } from 'react';
+
+export { Services } from '../Services';
+
+const SCREENS = {
+  AddShop: () => require('../screens/Map/AddShop').AddShop,
+  ShopDetail: () => require('../screens/Shop/ShopDetail').ShopDetail,
+  ReviewEditor: () => require('../screens/Shop/ReviewEditor').ReviewEditor,
+  ShopPhotos: () => require('../screens/Shop/ShopPhotos').ShopPhotos,
+  OfferingEditor: () => require('../screens/Shop/OfferingEditor').OfferingEditor,
+  AR: () => require('../screens/AR/ArView').ArView,
+  BrewTab: () => require('../screens/Brew/BrewTab').BrewTab,
+  Guide: () => require('../screens/Brew/Guide').Guide,
+  RecipeDetail: () => require('../screens/Brew/RecipeDetail').RecipeDetail,
+  RecipeEditor: () => require('../screens/Brew/RecipeEditor').RecipeEditor,
+  BrewSetup: () => require('../screens/Brew/BrewSetup').BrewSetup,
+  BrewSession: () => require('../screens/Brew/BrewSession').BrewSession,
+  BrewEditor: () => require('../screens/Brew/BrewEditor').BrewEditor,
+  BrewDetail: () => require('../screens/Brew/BrewDetail').BrewDetail,
+  BrewHistory: () => require('../screens/Brew/BrewHistory').BrewHistory,
+  ShelfTab: () => require('../screens/Shelf/ShelfTab').ShelfTab,
+  BagEditor: () => require('../screens/Shelf/BagEditor').BagEditor,
+  BagDetail: () => require('../screens/Shelf/BagDetail').BagDetail,
+  Scan: () => require('../screens/Scan/Scan').Scan,
+  HubTab: () => require('../screens/Hub/HubTab').HubTab,
+  MyPosts: () => require('../screens/Hub/MyPosts').MyPosts,
+  Post: () => require('../screens/Hub/Post').Post,
+  PostEditor: () => require('../screens/Hub/PostEditor').PostEditor,
+  ExpertApplication: () => require('../screens/Hub/ExpertApplication').ExpertApplication,
+  Feed: () => require('../screens/Social/Feed').Feed,
+  UserProfile: () => require('../screens/Social/UserProfile').UserProfile,
+  Followers: () => require('../screens/Social/Followers').Followers,
+  Report: () => require('../screens/Moderation/Report').Report,
+  Moderation: () => require('../screens/Moderation/Moderation').Moderation,
+  ProfileTab: () => require('../screens/Profile/ProfileScreen').ProfileScreen,
+  Fingerprint: () => require('../screens/Fingerprint/FingerprintScreen').FingerprintScreen,
+  FlavorCategory: () => require('../screens/Fingerprint/CategoryScreen').CategoryScreen,
+  Settings: () => require('../screens/Settings/Settings').Settings,
+  ProfileEditor: () => require('../screens/Settings/ProfileEditor').ProfileEditor,
+  Credits: () => require('../screens/Settings/Credits').Credits,
+  Unsent: () => require('../screens/Unsent/Unsent').Unsent,
+};
+
+export function ScreenOfRoute(props) {
+  return createElement(SCREENS[props.route.name](), props);
+}

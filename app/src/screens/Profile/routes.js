@@ -1,8 +1,0 @@
-export const routes = [
-  {
-    name: 'ProfileTab',
-    path: 'profile',
-    title: 'Profile',
-    getComponent: () => require('./ProfileScreen').ProfileScreen,
-  },
-];

@@ -1,8 +1,0 @@
-export const routes = [
-  {
-    name: 'Unsent',
-    path: 'unsent',
-    title: 'Unsent changes',
-    getComponent: () => require('./Unsent').Unsent,
-  },
-];
