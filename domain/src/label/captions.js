@@ -5,13 +5,13 @@ import { isSeparator } from './tokens.js';
 const ROW_REACH = 14;
 const COLUMN_REACH = 1.6;
 
-function isCaptionAt({ tokens, isProse, text }, at, isHeadline) {
+function isCaptionAt({ tokens, isProse, text }, at, prominence) {
   const [token, next] = [tokens[at], tokens[at + 1]];
   if (!token.caption) return false;
   if (next ? next.gap.includes(':') : text.endsWith(':')) return true;
   if (
     isProse ||
-    (isHeadline && next && token.size === 1) ||
+    (prominence > (next ? 1.5 : 2.5) && token.size === 1) ||
     (token.isGuess && token.key.length < 7)
   )
     return false;
@@ -22,10 +22,10 @@ function isCaptionAt({ tokens, isProse, text }, at, isHeadline) {
   return !startsValue || !next || isSeparator(next.gap) || /^\d/.test(next.key);
 }
 
-function markOwnCaptions(line, isHeadline) {
+function markOwnCaptions(line, prominence) {
   let field;
   line.tokens.forEach((token, at) => {
-    token.isCaption = isCaptionAt(line, at, isHeadline);
+    token.isCaption = isCaptionAt(line, at, prominence);
     if (token.isCaption) field = token.caption;
     token.field = field;
   });
@@ -53,7 +53,7 @@ function valueLineOf(heading, lines) {
 export function markCaptions(lines) {
   const bodySize = bodySizeOf(lines);
   // In large type, "Harvest Moon" is a name.
-  for (const line of lines) markOwnCaptions(line, line.size > 1.5 * bodySize);
+  for (const line of lines) markOwnCaptions(line, line.size / bodySize);
   for (const line of lines) line.field = line.tokens[0].field;
   for (const heading of lines.filter((line) => line.caption && line.values.length === 0)) {
     const line = valueLineOf(heading, lines);

@@ -76,16 +76,23 @@ export const exactTerm = (key) =>
 
 function mistakesAllowed(length, isClear) {
   if (isClear) return length >= 7 ? 1 : 0;
-  return length >= 9 ? 2 : Number(length >= MIN_GUESS_LENGTH);
+  return length >= 8 ? 2 : Number(length >= MIN_GUESS_LENGTH);
 }
 
 /** The term that a key is a misreading of. Clearly read text is given less benefit of the doubt. */
-export function nearTerm(key, isClear) {
-  let allowed = mistakesAllowed(key.length, isClear);
+export const nearTerm = (key, isClear) => nearestWithin(key, mistakesAllowed(key.length, isClear));
+
+/** A bolder guess, for a place where only a term of one `kind` can stand. */
+export const nearTermOfKind = (key, kind) =>
+  key.length >= MIN_GUESS_LENGTH ? nearestWithin(key, 2, kind) : undefined;
+
+function nearestWithin(key, mostMistakes, kind) {
+  let allowed = mostMistakes;
   let nearest;
   for (const other of outerLettersOf(key).flatMap((letter) => byOuterLetter.get(letter) ?? [])) {
     if (allowed === 0) break;
-    if (Math.abs(other.length - key.length) > allowed) continue;
+    if (Math.abs(other.length - key.length) > allowed || (kind && !byKey.get(other)[kind]))
+      continue;
     // A stray mark after a word does not make it a plural.
     if (
       other.endsWith('s') &&

@@ -70,11 +70,12 @@ function nameScore(title, layout) {
     0.6 * (isOwn && hasAny(title, 'style')) +
     0.7 * (isOwn && hasAny(title, 'country') && hasAny(title, 'variety', 'process')) -
     0.6 * isOnly(title, 'country') -
+    0.7 * (!isOwn && title.size < 1.2 * layout.bodySize) -
     0.6 * isOnly(title) -
     1.5 * (isOnly(title, 'process', 'fermentation') && !isOnly(title)) -
     0.5 * (isOnly(title, 'variety', 'process') && !isOnly(title)) -
     0.5 * title.lines[0].text.includes(',') -
-    1.5 * title.lines[0].text.includes('%') -
+    1.5 * /\d ?%/.test(title.lines[0].text) -
     0.8 * isVertical(title) -
     doubt(title)
   );
@@ -85,12 +86,18 @@ function brandScore(title, layout) {
   if (!title.tokens.some(isOwnWord) || title.tokens.length > 4) return -Infinity;
   if (hasAny(title, 'country', 'region', 'variety', 'process', 'farm', 'style')) return -Infinity;
 
+  const isRepeated = layout.lines.some(
+    (line) =>
+      line.key === title.key && !title.lines.includes(line) && line.size > 1.15 * layout.bodySize,
+  );
   return (
     0.6 * prominence(title, layout) +
     1.2 * remoteness(title, layout) +
     0.7 * title.lines.includes(layout.top) +
     0.4 * title.lines.includes(layout.lines.at(-1)) +
-    0.6 * isVertical(title) -
+    0.6 * isVertical(title) +
+    0.8 * isRepeated +
+    0.4 * /^\p{Ll}[^\p{Lu}]*$|&/u.test(title.lines[0].text) -
     0.3 * (title.tokens.length > 2) -
     0.8 * title.tokens.every((token) => token.note || token.adjective) -
     doubt(title) -
@@ -128,6 +135,12 @@ function captionedName(lines, fields) {
   return null;
 }
 
+/** Small type hard by the name tells more about the coffee, such as who grew it. */
+const isSubtitle = (title, name) =>
+  Boolean(title) &&
+  title.size < 0.8 * name.size &&
+  gapToLines(title, name.lines) < name.lines[0].height;
+
 /** Without a clue to the roaster, the pair of titles that best fill the two parts. */
 function bestPair(titles, layout) {
   const pairs = [undefined, ...titles].flatMap((brand) => {
@@ -136,7 +149,10 @@ function bestPair(titles, layout) {
       ? []
       : titles
           .filter((name) => name !== brand)
-          .map((name) => ({ brand, score: score + nameScore(name, layout) }));
+          .map((name) => ({
+            brand,
+            score: score + nameScore(name, layout) - 0.8 * isSubtitle(brand, name),
+          }));
   });
   return pairs.sort((a, b) => b.score - a.score)[0]?.brand;
 }

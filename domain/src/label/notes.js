@@ -1,6 +1,6 @@
 import { lineAfter, lineBefore, lineBelow } from './geometry.js';
 import { capitalised } from './spelling.js';
-import { isKnown, isNumber, isSeparator, splitWhere } from './tokens.js';
+import { isKnown, isNumber, isSeparator, splitWhere, withBoldGuesses } from './tokens.js';
 
 const MAX_NOTES = 8;
 const MAX_NOTE_WORDS = 4;
@@ -57,8 +57,11 @@ const endsOpen = ({ text, tokens }) => /[,&+/|]$/.test(text) || tokens.at(-1).li
 
 /** Whether a line without enough known notes still goes on with the list above it. */
 function continues(line, above, lines) {
-  if (line.caption || line.field || !isAlike(line, above)) return false;
-  if (noteShare(line) > 0) return line.isProse || above.isProse || !line.tokens.some(isOtherFact);
+  if (isUnderOtherCaption(line) || !isAlike(line, above)) return false;
+  if (noteShare(line) > 0)
+    return (
+      line.isProse || above.isProse || line.tokens.length > 4 || !line.tokens.some(isOtherFact)
+    );
   if (line.tokens.some(isOtherFact) || line.isProse) return false;
   if (line.tokens.every((token) => token.noteEnding)) return true;
   if (
@@ -86,7 +89,13 @@ function groupsOf(lines) {
     for (const line of group) {
       const [beside, under] = [lineAfter(line, lines, ROW_REACH), lineBelow(line, lines, 2.2)];
       for (const next of [beside, under]) {
-        if (!next || isTaken(next) || next.caption) continue;
+        // A second heading starts another list, but "notes of" may come anywhere in a sentence.
+        if (
+          !next ||
+          isTaken(next) ||
+          (next.caption && (next.caption !== 'notes' || /^\p{Lu}/u.test(next.text)))
+        )
+          continue;
         const isClose = next === lineBelow(line, lines, 1);
         if ((isNoteLine(next) && isAlike(line, next)) || (isClose && continues(next, line, lines)))
           group.push(next);
@@ -105,7 +114,9 @@ function tokensAcross(group) {
         .some(({ gap }) => isSeparator(gap)) || endsOpen(line),
   );
   return group.flatMap((line, at) => {
-    const [first, ...rest] = wordsOf(line);
+    const [first, ...rest] = line.isProse
+      ? wordsOf(line)
+      : withBoldGuesses(wordsOf(line), line, 'note');
     if (!first) return [];
     const above = group[at - 1];
     const last = above?.tokens.at(-1);
@@ -190,7 +201,8 @@ function readGroup(group) {
   const tokens = tokensAcross(group);
   const isSentence =
     group.some((line) => line.isProse) ||
-    tokens.filter((token) => !isNoteWord(token) && !token.link).length > 0.45 * tokens.length + 1;
+    tokens.filter((token) => !isNoteWord(token) && !token.link).length >
+      (tokens.length > 14 ? 0.2 : 0.45) * tokens.length + 1;
   const notes = isSentence ? notesInProse(tokens) : notesInList(tokens);
   const known = notes.filter((note) => note.some(isFlavor));
   const isCued = group.some(hasCue);
@@ -223,7 +235,7 @@ export function findNotes(lines) {
   const isSure =
     !best.isSentence &&
     best.knownCount === best.notes.length &&
-    best.lines.every((line) => line.confidence > 0.85);
+    best.lines.every((line) => line.confidence > 0.9);
   return {
     value: [...new Set(best.notes.map(spell))].slice(0, MAX_NOTES),
     confidence: isSure ? 0.9 : 0.65,

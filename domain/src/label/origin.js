@@ -1,4 +1,4 @@
-import { lineAbove } from './geometry.js';
+import { lineAbove, lineBelow } from './geometry.js';
 import { isContactLine } from './contacts.js';
 
 const MAX_COUNTRIES = 4;
@@ -23,6 +23,8 @@ function strengthOf(token, line, lines) {
     token.field === 'process' ||
     (/^salvador$|(an|ese)$/.test(token.key) && token.country && token.spelling !== token.country);
   if (isContactLine(line) || line.tokens.some((word) => word.town)) return 0;
+  // The line over a phone number is a shop's address.
+  if (/^(tel|phone)$/.test(lineBelow(line, lines, 0.5)?.tokens[0].key)) return 0;
   if (ROASTING_COUNTRIES.has(token.country)) return DOUBTFUL;
   if (token.isGuess && token.key.length < 7) return token.country ? DOUBTFUL : 0;
   return line.isProse || isAside || line.tokens.some((word) => word.roastery) ? IN_PROSE : PRINTED;

@@ -1,4 +1,4 @@
-import { isSeparator } from './tokens.js';
+import { isSeparator, withBoldGuesses } from './tokens.js';
 
 const [CAPTIONED, PRINTED, IN_PROSE] = [3, 2, 1];
 const NOT_A_PROCESS =
@@ -16,8 +16,10 @@ const SHORTHAND = {
 };
 
 function withShorthand(line) {
-  const hasBase = line.tokens.some((token) => token.process);
-  return line.tokens.map((token) => {
+  const tokens =
+    line.field === 'process' ? withBoldGuesses(line.tokens, line, 'process') : line.tokens;
+  const hasBase = tokens.some((token) => token.process);
+  return tokens.map((token) => {
     const meaning =
       token.field === 'process' && Object.hasOwn(SHORTHAND, token.key) && SHORTHAND[token.key];
     return meaning && !(hasBase && meaning.process) ? { ...token, ...meaning } : token;

@@ -54,7 +54,9 @@ function datesIn(text, locale) {
 }
 
 const dateCaptionOf = (tokens) =>
-  tokens.findLast(({ caption }) => caption === 'roastDate' || caption === 'otherDate')?.caption;
+  tokens
+    .map(({ key, caption }) => (/^lote?$/.test(key) ? 'otherDate' : caption))
+    .findLast((caption) => caption === 'roastDate' || caption === 'otherDate');
 
 /** The caption before the date on its own line, else its heading, else the nearest one around. */
 function captionFor(line, index, lines) {

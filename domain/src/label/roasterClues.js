@@ -7,7 +7,8 @@ const LOT_WORDS = ['country', 'region', 'variety', 'process', 'style', 'farm'];
 
 const isNameWord = (token) => !token.prose && !token.madeIn && !token.company && !token.isCaption;
 const isDistinct = (token) => isOwnWord(token) || (isNumber(token) && token.key.length <= 3);
-const isTradeOrCo = (token) => isTrade(token) || /^(co|company)$/.test(token.key);
+const isTradeOrCo = (token) =>
+  isTrade(token) || (/^(co|company)$/.test(token.key) && token.gap !== '.');
 const isTagline = (token) => /^special.*coffee$/.test(token.key);
 // "Café Acme" and "Rösterei Acme", but "Acme Coffee".
 const leadsName = (token) => !/^(coffee|roast)/i.test(token.spelling ?? '');
@@ -92,7 +93,7 @@ function wordsBefore({ tokens, isProse }, end) {
 export function* tradeNames(lines, titles) {
   for (const line of lines) {
     const { tokens } = line;
-    const at = tokens.findIndex((token) => isTrade(token) || isTagline(token) || token.company);
+    const at = tokens.findIndex((token) => isTradeOrCo(token) || isTagline(token) || token.company);
     if (at < 0 || (line.isProse && !/^\p{Lu}/u.test(tokens[at].text))) continue;
     const rest = tokens.slice(at);
     const [trade] = splitWhere(rest, (token) => !isTradeOrCo(token)).map((run) =>
@@ -107,7 +108,7 @@ export function* tradeNames(lines, titles) {
       (token) => isSeparator(token.gap.replace('&', '')) || !isNameWord(token),
     );
     const follows =
-      trade.length > 0 &&
+      trade.some(isTrade) &&
       !line.isProse &&
       phrase.length <= 4 &&
       before.every((token) => token.link);
@@ -131,10 +132,14 @@ export function* tradeNames(lines, titles) {
       strength:
         (isFirm ? 3.2 : 2.1) -
         0.7 * (line.isProse + isPartOfLine) -
-        0.4 * isUnusualOrder -
+        0.4 * (isUnusualOrder || !(isFirm || trade.some(isTrade))) -
         (isFirm ? 0.6 : 1.3) * hasAny({ tokens: name }, ...LOT_WORDS) -
         // "Fresh roasted coffee" and "Premium coffee" praise the goods.
-        0.8 * (!isFirm && name.some((token) => token.filler || token.caption || token.bean)) -
+        0.8 *
+          (!isFirm &&
+            name.some(
+              (token) => !isTradeOrCo(token) && (token.filler || token.caption || token.bean),
+            )) -
         3 * (1 - line.confidence),
     };
   }

@@ -1,5 +1,6 @@
 import { isContactLine } from './contacts.js';
 import { gapBetween, lineAfter, lineBelow, lineRoundBend } from './geometry.js';
+import { bodySizeOf } from './lines.js';
 import { isKnown, isNumber, keyOfTokens, spaced } from './tokens.js';
 
 const MIN_CONFIDENCE = 0.75;
@@ -72,6 +73,17 @@ function isSameType(line, other) {
   return Math.abs(Math.log(line.size / other.size)) < tolerance;
 }
 
+const LOT_FACTS = ['country', 'region', 'variety', 'process'];
+
+/** Whether two neighbouring lines are one title, and not two entries in a column of facts. */
+function wrapsOnto(line, next, bodySize) {
+  const isSmall = Math.max(line.size, next.size) < 1.25 * bodySize;
+  const isDescription = ({ tokens }) => tokens.length > 1 && tokens.every(isGeneric);
+  if (isSmall && (hasAny(line, ...LOT_FACTS) || hasAny(next, ...LOT_FACTS))) return false;
+  if (isDescription(line) || isDescription(next) || line.tokens.at(-1).roastery) return false;
+  return isSameType(line, next) && line.tokens.length + next.tokens.length <= 7;
+}
+
 export const joinTitles = (...titles) => titleOfLines(titles.flatMap((title) => title.lines));
 
 export const gapToLines = (title, lines) =>
@@ -84,13 +96,10 @@ export function titlesOf(lines, spokenFor) {
     line.heading && line.size > 1.5 * line.heading.size && line.field !== 'name';
   const untaken = new Set(free.filter((line) => !line.field || isHeadline(line)));
   const titles = [];
+  const bodySize = bodySizeOf(lines);
   const nextOf = (line) =>
     [lineAfter(line, lines, 1.2), lineRoundBend(line, lines), lineBelow(line, lines, 0.6)].find(
-      (next) =>
-        untaken.has(next) &&
-        isSameType(line, next) &&
-        line.tokens.length + next.tokens.length <= 7 &&
-        !line.tokens.at(-1).roastery,
+      (next) => untaken.has(next) && wrapsOnto(line, next, bodySize),
     );
   // A word that starts a row may lie a little lower than the one after it.
   const firsts = [...untaken].filter(

@@ -1,9 +1,10 @@
 import { keyOf, LONGEST_TERM_WORDS, phrasesOf, wordsOf } from '../vocabulary/terms.js';
-import { exactTerm, nearTerm } from './lexicon.js';
+import { exactTerm, nearTerm, nearTermOfKind } from './lexicon.js';
 
 const LONGEST_GUESS_WORDS = 3;
 const MAX_GLUED_LETTERS = 40;
 const CLEARLY_READ = 0.96;
+const BLURRED = 0.9;
 const WORD = /\p{Script=Han}|(?:(?!\p{Script=Han})[\p{L}\p{N}])+(?:['’]\p{L}+)?/gu;
 
 /** Punctuation that parts one item of a list from the next. */
@@ -84,6 +85,13 @@ export function tokensOf(text, confidence) {
     return found.get(at) === owners[at] ? [owners[at]] : [];
   });
 }
+
+/** In a blurred line, takes each unknown word for the nearest term of `kind`. */
+export const withBoldGuesses = (tokens, { confidence }, kind) =>
+  tokens.map((token) => {
+    const term = !isKnown(token) && confidence < BLURRED && nearTermOfKind(token.key, kind);
+    return term ? { ...token, ...term, isGuess: true } : token;
+  });
 
 export const isKnown = (token) => token.spelling !== undefined;
 export const isNumber = (token) => /^\d/.test(token.key) && !isKnown(token);

@@ -11,7 +11,7 @@ export const LABEL_WORDS = {
     Pražiareň, Kávépörkölő, Prăjitorie`,
   coffee: `Coffee, Coffees, Kaffee, Café, Cafés, Caffè, Koffie, Kaffe, Kahvi, Kawa, Káva, Kávé, Cafea,
     Kahve, Kopi, Kape, 咖啡`,
-  company: `Ltd, LLC, Inc, GmbH, Pty, Pte, Pvt, s.r.o., SRL, sp. z o.o., SAS, SARL, BV, ApS, Oy,
+  company: `Ltd, LLC, Inc, GmbH, Pty, Pte, Pvt, s.r.o., SRL, sp. z o.o., SAS, SARL, BV, ApS,
     Kft, Ltda, Sdn Bhd`,
   // Starts or ends the name of a farm, and so of a coffee.
   farm: `Finca, Fazenda, Hacienda, Sítio, Granja, Estate, Estates, Farm, Farms, Plantation, Village,
@@ -40,7 +40,7 @@ export const LABEL_WORDS = {
     zipper, zip, pull, tab, tear, open, here, press, reseal, resealable, close, seal, scan, learn more,
     qr, store, keep, cool, dry place, enjoy, thank you, est, estd, established, since, seit, depuis, desde,
     dal, sejak, oz, lb, lbs, kg, gr, gram, grams, gramm, gms, wt, meters, metres, msnm, mdpl, winner, award,
-    great taste, cup of excellence, latin america, south america, central america, africa, east africa,
+    great taste, cup of excellence, latin america, latin american, south america, central america, africa, east africa,
     asia, naturally, nature, washing, sun dried, series, collection, sample, www, com, instagram, facebook, follow us, brew, brewed, brewing`,
   // What follows is where the roaster works, not where the coffee grew.
   madeIn: `roasted in, roasted and packed in, packed in, packaged in, made in, printed in, based in,
@@ -61,7 +61,7 @@ export const LABEL_WORDS = {
     green tea, black tea, white tea, herbal tea, loose leaf, tea bags, steep, yerba mate, cacao, cocoa,
     chocolate bar, bean to bar, cocoa butter, beer, ale, ipa, lager, stout, brewery, abv, alc, vol, wine,
     vino, winery, sulfites, whisky, rum, gin, flour, rice, pasta, sauce, shampoo, soap, nutrition facts, 茶`,
-  link: `and, with, of, the, a, an, in, on, to, for, from, by, at, or, und, mit, von, et, avec, de, du, y,
+  link: `overall, plus, some, touch, hints, undertones, alongside, followed, and, with, of, the, a, an, in, on, to, for, from, by, at, or, und, mit, von, et, avec, de, du, y,
     con, e, com, en, met, och, og, i, z, dan`,
   // Only sentences have these.
   prose: `is, are, was, were, has, have, had, be, been, we, our, us, you, your, this, that, these, it, its,
@@ -78,7 +78,7 @@ export const LABEL_WORDS = {
     röd, röda, mörk, gul, torkad, rode, czerwona, czerwone, czarna, biała, suszona, suszone, słodka,
     zielone, červené, černý, sušené`,
   // Goes after a tasting note, and makes one note with it.
-  noteEnding: `jam, candy, candies, cake, pie, tart, cream, syrup, tea, zest, peel, blossom, blossoms, flower,
+  noteEnding: `floral, florals, crema, jam, candy, candies, cake, pie, tart, cream, syrup, tea, zest, peel, blossom, blossoms, flower,
     flowers, juice, soda, liqueur, compote, coulis, curd, sorbet, custard, pudding, yogurt, yoghurt,
     butter, spread, praline, truffle, fudge, brownie, cookie, cookies, biscuit, biscuits, bar, nibs, milk,
     milkshake, marmalade, jelly, gummy, gummies, crumble, cobbler, cheesecake, ice cream, mousse, muffin,

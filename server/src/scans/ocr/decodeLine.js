@@ -14,13 +14,22 @@ const settleFaintGaps = (text) =>
     .replace(/\s+/g, ' ')
     .trim();
 
+function spacedText(letters) {
+  // In wide letter spacing every letter has a faint gap, and a space must stand out from them.
+  const usualGap = letters.map(({ gap }) => gap).sort((a, b) => a - b)[letters.length >> 1];
+  const faint = Math.max(FAINT_SPACE, 10 * usualGap);
+  const markOf = (gap) => (gap > CLEAR_SPACE ? ' ' : gap > faint ? FAINT : '');
+  return settleFaintGaps(letters.map(({ letter, gap }) => markOf(gap) + letter).join(''));
+}
+
 /**
  * Greedy CTC decoding of the recogniser's `[1, steps, classes]` output.
  * Class 0 is "no character", then come the dictionary's characters, and the space is last.
  */
 export function decodeLine({ data, dims: [, steps, classes] }, dictionary) {
   const space = classes - 1;
-  let [text, total, count, previous, gap] = ['', 0, 0, 0, 0];
+  const letters = [];
+  let [previous, gap] = [0, 0];
   for (let step = 0; step < steps; step++) {
     const scores = data.subarray(step * classes, (step + 1) * classes);
     let best = 0;
@@ -28,13 +37,11 @@ export function decodeLine({ data, dims: [, steps, classes] }, dictionary) {
     gap = Math.max(gap, scores[space]);
     if (scores[space] > scores[best]) best = 0;
     if (best !== 0 && best !== previous) {
-      if (gap > FAINT_SPACE) text += gap > CLEAR_SPACE ? ' ' : FAINT;
-      text += dictionary[best - 1];
-      total += scores[best] + scores[space];
-      count += 1;
+      letters.push({ letter: dictionary[best - 1], gap, score: scores[best] + scores[space] });
       gap = 0;
     }
     previous = best;
   }
-  return { text: settleFaintGaps(text), confidence: count ? total / count : 0 };
+  const total = letters.reduce((sum, { score }) => sum + score, 0);
+  return { text: spacedText(letters), confidence: total / Math.max(1, letters.length) };
 }
