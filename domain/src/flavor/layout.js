@@ -67,7 +67,8 @@ export const facing = (angle) => 90 - angle;
 
 /** The categories that a close view shows at this turn, or will within the next few degrees. */
 export function categoriesInSight({ centre }, turn) {
-  const reach = 90 - polarOf({ x: -centre.x, y: -centre.y }).angle + SPARE_DEGREES;
+  const topLeft = polarOf({ x: -centre.x, y: -centre.y });
+  const reach = Math.abs(turnBetween(topLeft.angle, 90)) + SPARE_DEGREES;
   return CATEGORY_SEGMENTS.filter(
     ({ start, end, middle }) =>
       Math.abs(turnBetween(middle, facing(turn))) < (end - start) / 2 + reach,
