@@ -26,7 +26,9 @@ export function useReviewForm(shopId, review) {
     () =>
       subscribe({
         formState: { values: true },
-        callback({ values }) {
+        callback({ values, type }) {
+          // Submitting reports here too, and must not bring back the draft that it has just saved.
+          if (type !== 'change') return;
           // The form goes on changing the object that it hands over.
           store(differsFrom(opened, values) ? { ...values } : undefined).then(setIsStored);
         },
@@ -39,6 +41,7 @@ export function useReviewForm(shopId, review) {
     isAtRisk: !isStored,
     forget: () => store(undefined),
     discard() {
+      store(undefined);
       setResumed(null);
       form.reset(opened);
     },
