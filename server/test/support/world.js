@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
+import { report } from './community.js';
 import { smallPhoto } from './photo.js';
 
 export const EXPERT = { role: 'expert', expertStatus: 'verified' };
@@ -25,7 +26,8 @@ async function saved(request) {
 
 /**
  * An `owner`, who is a followers-only expert, with one of everything, and an `asker`, who wants to
- * follow them and to be an expert. The owner's private text all holds the word `secret`.
+ * follow them and to be an expert, and has reported their review.
+ * The owner's private text all holds the word `secret`.
  */
 export async function buildWorld(server) {
   const secret = `secret${randomUUID().slice(0, 8)}`;
@@ -52,6 +54,7 @@ export async function buildWorld(server) {
   };
   await saved(asker.put(`/follows/${owner.user.id}`));
   await saved(asker.put('/experts/application', BODIES.application));
+  await saved(report(asker, 'review', rows.review.id));
 
   const secrets = [secret, owner.user.email, home.homeLat, home.homeLng];
   return { ...rows, owner, asker, shop, key, photo, secrets };
