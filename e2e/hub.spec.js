@@ -20,6 +20,25 @@ async function publish(server, post) {
   return (await expert.put(`/posts/${randomUUID()}`, { ...fields, ...post })).body;
 }
 
+/** Runs in the page, and gives the bytes of a short video. */
+async function recordClip() {
+  const canvas = document.createElement('canvas');
+  const context = canvas.getContext('2d');
+  const recorder = new MediaRecorder(canvas.captureStream(), { mimeType: 'video/webm' });
+  const parts = [];
+  recorder.ondataavailable = ({ data }) => data.size > 0 && parts.push(data);
+  recorder.start(100);
+  for (let frame = 0; parts.length < 4; frame++) {
+    context.fillRect(frame % 300, frame % 150, 10, 10);
+    await new Promise(requestAnimationFrame);
+  }
+  await new Promise((resolve) => {
+    recorder.onstop = resolve;
+    recorder.stop();
+  });
+  return [...new Uint8Array(await new Blob(parts).arrayBuffer())];
+}
+
 test('Acceptance check 11: a member opens the Hub and has no New post button', async ({
   page,
   server,
@@ -128,7 +147,7 @@ test('an article’s HTML stays text, and nothing outside loads before a tap', a
   await expect(page.locator('iframe')).toHaveCount(0);
 });
 
-test('a video file that will not play says so, and a missing post says it is gone', async ({
+test('a video file plays or says that it cannot, and a missing post says it is gone', async ({
   page,
   server,
 }) => {
@@ -137,6 +156,13 @@ test('a video file that will not play says so, and a missing post says it is gon
   await button(page, 'Play Test post').click();
   await expect(shown(page, 'This video would not play here')).toBeVisible();
   await checkScreen(page, 'hub-video-failed');
+
+  const body = Buffer.from(await page.evaluate(recordClip));
+  await page.route(post.videoUrl, (route) => route.fulfill({ body, contentType: 'video/webm' }));
+  await button(page, 'Play Test post').click();
+  await expect
+    .poll(() => page.locator('video').evaluate((video) => video.currentTime))
+    .toBeGreaterThan(0);
 
   await page.goto(`/posts/${randomUUID()}`);
   await expect(shown(page, 'This post is gone')).toBeVisible();

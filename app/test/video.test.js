@@ -43,8 +43,9 @@ test('the web view stays on the listed hosts, and only web links open outside', 
 test('a media file starts playing, and a failure is passed on', () => {
   const onError = jest.fn();
   render(<FilePlayer url="https://example.com/pour.mp4" title="A pour" onError={onError} />);
-  expect(mockPlayer.play).toHaveBeenCalledTimes(1);
   const [, onStatus] = mockPlayer.addListener.mock.calls.find(([name]) => name === 'statusChange');
-  for (const status of ['loading', 'readyToPlay', 'error']) onStatus({ status });
+  expect(mockPlayer.play).not.toHaveBeenCalled();
+  for (const status of ['readyToPlay', 'loading', 'readyToPlay', 'error']) onStatus({ status });
+  expect(mockPlayer.play).toHaveBeenCalledTimes(1);
   expect(onError).toHaveBeenCalledTimes(1);
 });

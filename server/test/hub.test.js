@@ -65,6 +65,8 @@ test('a member applies, is verified, and publishes with the token they had', asy
 
   await decide(moderator, 'rejected');
   assert.deepEqual([(await ann.get('/me')).body.role, await write(ann)], ['member', 403]);
+  const [{ id }] = (await ann.get('/posts/mine')).body.items;
+  assert.equal((await ann.get(`/posts/${id}`)).body.byExpert, false);
 });
 
 test('a moderator who is verified stays a moderator', async (t) => {

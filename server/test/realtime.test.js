@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import { test } from 'node:test';
 import WebSocket from 'ws';
-import { MAX_SOCKET_MESSAGE_BYTES } from '@coffee-guide/domain/limits';
+import { MAX_SOCKET_MESSAGE_BYTES, SESSION_LIFETIME_MS } from '@coffee-guide/domain/limits';
 import { CLOSE_CODES, SOCKET } from '@coffee-guide/domain/social/socket';
 import { addBrew, addReview, openSocket, report, signInAll } from './support/community.js';
 import { freshPostgres, TEST_DATABASE_URL } from './support/database.js';
@@ -72,6 +72,17 @@ test('a socket that breaks the protocol or a limit is closed', async (t) => {
   const oldest = await connect(ann);
   for (let count = 0; count < SOCKET.perAccount; count++) await connect(ann);
   assert.equal(await oldest.closed, 1006);
+});
+
+test('the heartbeat ends a session that has expired', async (t) => {
+  const { server, connect } = await listening(t);
+  const ann = await server.signIn();
+  t.mock.timers.enable({ apis: ['setInterval'] });
+  const { closed } = await connect(ann);
+  server.clock.advance(SESSION_LIFETIME_MS + 1000);
+  t.mock.timers.tick(SOCKET.heartbeatMs);
+  assert.equal(await closed, CLOSE_CODES.signedOut);
+  t.mock.timers.reset();
 });
 
 test('a token in the URL signs nobody in, and an upgrade elsewhere is refused', async (t) => {

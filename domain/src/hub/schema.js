@@ -60,7 +60,7 @@ export const postSummary = z.object({
   updatedAt: z.string(),
 });
 
-export const post = postSummary.extend({ bodyMarkdown: z.string() });
+export const post = postSummary.extend({ bodyMarkdown: z.string(), byExpert: z.boolean() });
 
 export const applicationInput = z.object({
   credentials: text(MAX_CREDENTIALS, 'An application').min(

@@ -1,4 +1,4 @@
-import { HOUSE_AUTHOR, readingMinutes } from '@coffee-guide/domain/hub/rules';
+import { canPublish, HOUSE_AUTHOR, readingMinutes } from '@coffee-guide/domain/hub/rules';
 import { lock } from '../db/lock.js';
 import { forbidden, invalid } from '../http/refusals.js';
 
@@ -10,8 +10,13 @@ export const selectPosts = (db) =>
     .select(['readingMinutes', 'publishedAt', 'posts.updatedAt'])
     .select((eb) => eb.fn.coalesce('displayName', eb.val(HOUSE_AUTHOR)).as('authorName'));
 
-export const findPost = (db, id) =>
-  selectPosts(db).select('bodyMarkdown').where('posts.id', '=', id).executeTakeFirst();
+export async function findPost(db, id) {
+  const row = await selectPosts(db)
+    .select(['bodyMarkdown', 'expertStatus'])
+    .where('posts.id', '=', id)
+    .executeTakeFirst();
+  return row && { ...row, byExpert: canPublish(row) };
+}
 
 const lockPost = (trx, id) => lock(trx, `post:${id}`);
 

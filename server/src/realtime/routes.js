@@ -13,6 +13,22 @@ function tokenIn(message) {
   }
 }
 
+/** Each connection has its own timer, so that thousands are not all checked in one moment. */
+function keepWatch(app, connection) {
+  const { socket } = connection;
+  let answered = true;
+  socket.on('pong', () => (answered = true));
+  const timer = setInterval(() => {
+    if (!answered) return socket.terminate();
+    answered = false;
+    socket.ping();
+    // An app cannot see pings, so it gets a message as well.
+    send([connection], { type: 'heartbeat' });
+    recheckSessions(app, [connection]).catch((error) => app.log.error(error));
+  }, SOCKET.heartbeatMs);
+  socket.once('close', () => clearInterval(timer));
+}
+
 export default async function realtimeRoutes(app) {
   const connections = new Connections();
   pushEvents(app, connections);
@@ -24,8 +40,8 @@ export default async function realtimeRoutes(app) {
     if (!session) return socket.close(CLOSE_CODES.signedOut, 'Sign in again');
     if (socket.readyState !== socket.OPEN) return;
 
-    const connection = { socket, token, user: session.user, answered: true };
-    socket.on('pong', () => (connection.answered = true));
+    const connection = { socket, token, user: session.user };
+    keepWatch(app, connection);
     connections.add(connection);
     send([connection], { type: 'ready' });
   }
@@ -44,17 +60,4 @@ export default async function realtimeRoutes(app) {
       });
     });
   });
-
-  // Pings tell the server of a dead peer. An app cannot see them, so it gets a message as well.
-  const heartbeat = setInterval(() => {
-    const all = connections.all();
-    for (const connection of all) {
-      if (connection.answered) connection.socket.ping();
-      else connection.socket.terminate();
-      connection.answered = false;
-    }
-    send(all, { type: 'heartbeat' });
-    recheckSessions(app, all).catch((error) => app.log.error(error));
-  }, SOCKET.heartbeatMs).unref();
-  app.addHook('onClose', async () => clearInterval(heartbeat));
 }

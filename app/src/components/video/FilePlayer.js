@@ -6,12 +6,16 @@ export function FilePlayer({ url, title, onError }) {
   const player = useVideoPlayer(url);
 
   useEffect(() => {
-    const statuses = player.addListener(
-      'statusChange',
-      ({ status }) => status === 'error' && onError(),
-    );
-    // Not in useVideoPlayer's set-up: on the web, play() does nothing until the view is mounted.
-    player.play();
+    let started = false;
+    // Waits until it is ready: on the web, play() on a broken file is a rejection nobody can catch.
+    function follow({ status }) {
+      if (status === 'error') onError();
+      if (status !== 'readyToPlay' || started) return;
+      started = true;
+      player.play();
+    }
+    const statuses = player.addListener('statusChange', follow);
+    follow(player);
     return () => statuses.remove();
   }, [player, onError]);
 

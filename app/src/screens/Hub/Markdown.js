@@ -31,7 +31,6 @@ const STYLES = {
   code: { borderRadius: radius.sm, backgroundColor: colors.surface },
   codeText: { ...body, ...type.small },
   blockquote: { opacity: 1, borderLeftColor: colors.accent, marginVertical: space.xs },
-  list: { paddingTop: 0 },
   h1: major,
   h2: major,
   h3: minor,
@@ -59,6 +58,10 @@ class ArticleRenderer extends Renderer {
         {text}
       </Text>
     );
+  }
+
+  list(...parts) {
+    return this.paragraph([super.list(...parts)], { paddingTop: space.sm });
   }
 
   link(children, href, style) {

@@ -77,7 +77,7 @@ export function Post({ navigation, route }) {
         </Text>
         <Wrap>
           <Pill color={TOPIC_LOOKS[post.topic].color}>{TOPICS[post.topic]}</Pill>
-          {post.authorId && (
+          {post.byExpert && (
             <Pill color={colors.tint} tone="primary" icon="verified">
               Verified expert
             </Pill>

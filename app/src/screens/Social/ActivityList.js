@@ -3,6 +3,7 @@ import { whenLabel } from '@coffee-guide/domain/common/days';
 import { flavorName } from '@coffee-guide/domain/flavor/wheel';
 import { overallOf } from '@coffee-guide/domain/reviews/shopView';
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
 import { BagThumb } from '../../components/BagThumb';
 import { MethodThumb } from '../../components/brewing/MethodIcon';
 import { flavorDots } from '../../components/flavor/palette';
@@ -10,18 +11,19 @@ import { List } from '../../components/List';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { Thumb } from '../../components/Thumb';
+import { colors, space } from '../../theme';
 
 const DESCRIPTIONS = {
   review: ({ shopName, vibe, quality, service, text }) => ({
     title: shopName,
-    did: 'Reviewed',
+    what: 'Review',
     rating: overallOf({ vibe, quality, service }),
     words: text,
     leading: <Thumb icon="storefront" />,
   }),
   brew: ({ methodId, bagName, rating, notes, flavorNotes }) => ({
     title: [methodOf(methodId)?.name, bagName].filter(Boolean).join(' · ') || 'A cup of coffee',
-    did: 'Brewed',
+    what: 'Brew',
     rating,
     words: [flavorNotes.map(flavorName).join(', '), notes].filter(Boolean).join('. '),
     dots: flavorDots(flavorNotes),
@@ -29,7 +31,7 @@ const DESCRIPTIONS = {
   }),
   bag: ({ name, roaster, origin, rating, photoKey }) => ({
     title: name,
-    did: 'Added to the shelf',
+    what: 'New bag',
     rating,
     words: [roaster, origin].filter(Boolean).join(' · '),
     leading: <BagThumb bag={{ name, photoKey }} />,
@@ -38,14 +40,16 @@ const DESCRIPTIONS = {
 
 function ActivityRow({ item, named }) {
   const navigation = useNavigation();
-  const { did, words, ...row } = DESCRIPTIONS[item.kind](item);
+  const { what, words, ...row } = DESCRIPTIONS[item.kind](item);
   const openShop = () => navigation.navigate('ShopDetail', { shopId: item.shopId });
   const openPerson = () => navigation.navigate('UserProfile', { userId: item.userId });
   return (
     <Row
       {...row}
       lines={2}
-      subtitle={`${named ? `${did} by ${item.displayName}` : did} · ${whenLabel(item.at, new Date())}`}
+      subtitle={[named && item.displayName, what, whenLabel(item.at, new Date())]
+        .filter(Boolean)
+        .join(' · ')}
       onPress={item.kind === 'review' ? openShop : named ? openPerson : undefined}
     >
       {words ? (
@@ -57,13 +61,25 @@ function ActivityRow({ item, named }) {
   );
 }
 
+const Separator = () => <View style={styles.separator} />;
+
 /** A List of reviews, brews and bags. With `named`, each says whose it is. */
 export function ActivityList({ named, ...list }) {
   return (
     <List
       {...list}
+      ItemSeparatorComponent={Separator}
       keyOf={({ kind, id }) => kind + id}
       renderRow={(item) => <ActivityRow item={item} named={named} />}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  separator: {
+    height: 1,
+    marginVertical: space.xs,
+    marginHorizontal: space.lg,
+    backgroundColor: colors.line,
+  },
+});

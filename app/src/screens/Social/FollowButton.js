@@ -15,7 +15,7 @@ export function useFollow(person) {
   return { status: change.action === 'remove' ? 'none' : statusOfNewFollow(person), sync };
 }
 
-export function FollowButton({ person }) {
+export function FollowButton({ person, style }) {
   const { status } = useFollow(person);
   const { id, displayName } = person;
 
@@ -34,6 +34,7 @@ export function FollowButton({ person }) {
     <Button
       kind={status === 'none' ? 'tonal' : 'outline'}
       label={`${LABELS[status]} ${displayName}`}
+      style={style}
       onPress={() => toggle().catch(toastError)}
     >
       {LABELS[status]}

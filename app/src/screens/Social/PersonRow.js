@@ -3,6 +3,7 @@ import { Avatar } from '../../components/Avatar';
 import { Row } from '../../components/Row';
 import { syncLabel } from '../../components/SyncNotice';
 import { useUser } from '../../hooks/useUser';
+import { space } from '../../theme';
 import { FollowButton, useFollow } from './FollowButton';
 
 export const aboutPerson = ({ isExpert, homeCity }) =>
@@ -20,7 +21,9 @@ export function PersonRow({ person, subtitle = aboutPerson(person), action }) {
       subtitle={sync && sync.state !== 'waiting' ? syncLabel(sync) : subtitle}
       leading={<Avatar name={person.displayName} size={44} />}
       tinted={isSelf}
-      action={action ?? (!isSelf && <FollowButton person={person} />)}
+      action={
+        action ?? (!isSelf && <FollowButton person={person} style={{ marginRight: space.sm }} />)
+      }
       onPress={() => navigation.navigate('UserProfile', { userId: person.id })}
     />
   );
