@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { STARTING_CUPPING } from '@coffee-guide/domain/flavor/cuppingGuide';
+import { setReviewStatus } from '../server/src/reviews/write.js';
 import { addCafes } from '../server/test/support/shops.js';
 import { addOffering, cupPicture, ownReview, rate, reviewsOn } from './reviewSteps.js';
 import { button, checkScreen, expect, field, shown, signIn, test } from './support/index.js';
@@ -230,6 +231,19 @@ test('Report asks what is wrong, and leads to that review’s or offering’s fo
   await button(page, 'Back').click();
   await button(page, 'Report Cheap watches').click();
   await expect(page).toHaveURL(new RegExp(offering.id));
+});
+
+test('a review that was hidden meanwhile says so to its author', async ({ page, server }) => {
+  const [cafe] = await addCafes(server.db, [CAFE]);
+  const ann = await server.signIn();
+  const { id } = (await ann.put(`/reviews/by-shop/${cafe.id}`, STARS)).body;
+  await signIn(page, server, { path: '/?view=list' });
+  await expect(button(page, /^Corner Cup/)).toBeVisible();
+  await page.waitForLoadState('networkidle');
+  await server.db.transaction().execute((trx) => setReviewStatus(trx, id, 'hidden'));
+  await button(page, /^Corner Cup/).click();
+  await expect(shown(page, 'only you can see it')).toBeVisible();
+  await checkScreen(page, 'shop-hidden');
 });
 
 test('Share copies the café’s link, and the address opens a map', async ({

@@ -143,6 +143,15 @@ test('a replayed write undoes nothing that came after it', async (t) => {
   assert.equal((await listed()).items.length, 1);
 });
 
+test('one’s own reviews are sent again only when they have changed', async (t) => {
+  const { ann, path, moderate } = await setUp(t);
+  const { id } = (await ann.put(path, STARS)).body;
+  const headers = { 'if-none-match': (await ann.get('/reviews/mine')).headers.etag };
+  assert.equal((await ann.request('GET', '/reviews/mine', { headers })).status, 304);
+  await moderate(id, 'hidden');
+  assert.equal((await ann.request('GET', '/reviews/mine', { headers })).status, 200);
+});
+
 test('only real changes are announced', async (t) => {
   const { server, ann, path } = await setUp(t);
   const heard = [];

@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import * as z from 'zod';
 import { listOf, uuid } from '@coffee-guide/domain/common/fields';
 import { MAX_PAGE_SIZE } from '@coffee-guide/domain/limits';
@@ -35,7 +36,13 @@ export default async function reviewRoutes(app) {
   app.get(
     '/reviews/mine',
     { schema: { querystring: pageQuery, response: { 200: listOf(ownReview) } } },
-    async ({ user, query }) => ownReviewsPage(db, user.id, { limit: MAX_PAGE_SIZE, ...query }),
+    async ({ user, query, headers }, reply) => {
+      const page = await ownReviewsPage(db, user.id, { limit: MAX_PAGE_SIZE, ...query });
+      // By content and not by revision, since an import can rename a review's shop.
+      const etag = `W/"${hash('sha256', JSON.stringify(page), 'base64url')}"`;
+      reply.header('etag', etag);
+      return headers['if-none-match'] === etag ? reply.code(304).send() : page;
+    },
   );
 
   app.get(

@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import { cappedAt } from '@coffee-guide/domain/common/deviceTime';
 import { withCuppingTotal } from '@coffee-guide/domain/flavor/schema';
@@ -14,10 +14,10 @@ import { findReview, reviewRows, tallyOf } from './read.js';
  * pointing at a review that is deleted and written again.
  */
 export const reviewIdOf = (userId, shopId) =>
-  createHash('sha256')
-    .update(`${userId} ${shopId}`)
-    .digest('hex')
-    .replace(/^(.{8})(.{4})(.{3})(.{3})(.{12}).*/, '$1-$2-8$3-8$4-$5');
+  hash('sha256', `${userId} ${shopId}`).replace(
+    /^(.{8})(.{4})(.{3})(.{3})(.{12}).*/,
+    '$1-$2-8$3-8$4-$5',
+  );
 
 /** The one way a review changes: the row, the gallery and the shop's figures move together. */
 async function replaceReview(trx, before, after) {

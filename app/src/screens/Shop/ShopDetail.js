@@ -44,8 +44,8 @@ function NoReviews({ hasOwn }) {
   return (
     <Text variant="small" tone="muted" style={styles.gutters}>
       {hasOwn
-        ? 'Yours is the only one so far.'
-        : 'No reviews yet. Been here? Rating it takes three taps.'}
+        ? 'Nobody else has reviewed it yet.'
+        : 'No reviews yet. Been here? Yours would be the first.'}
     </Text>
   );
 }
@@ -69,7 +69,14 @@ function ShopPage({ shopId, shop, fromCache, navigation }) {
   const [pastName, setPastName] = useState(false);
   const [reporting, setReporting] = useState(false);
   const open = (route) => () => navigation.navigate(route, { shopId });
-  const { items, loading, loadingMore, error, loadMore } = others;
+  const { items, loadingMore, loadMore } = others;
+  // The count already says when there is nothing to wait for.
+  const { loading, error } = shop.reviewCount > 0 ? others : {};
+
+  function onScroll({ nativeEvent: { contentOffset, layoutMeasurement } }) {
+    // A screen under another one measures zero on the web.
+    if (layoutMeasurement.height > 0) setPastName(contentOffset.y > NAME_BOTTOM);
+  }
 
   const actions = (
     <>
@@ -100,20 +107,35 @@ function ShopPage({ shopId, shop, fromCache, navigation }) {
     </>
   );
 
+  const footer = (
+    <>
+      {others.fromCache && others.hasMore && (
+        <Notice
+          icon="cloud-off"
+          style={styles.footnote}
+          actions={[{ label: 'Try again', onPress: () => loadMore() }]}
+        >
+          Older reviews need a connection.
+        </Notice>
+      )}
+      {shop.sourceId && <MapCredit style={styles.footnote} />}
+    </>
+  );
+
   return (
     <Screen title={pastName ? shop.name : undefined} actions={actions}>
       {fromCache && (
         <Notice banner icon="cloud-off" style={styles.banner}>
-          Offline. Showing what this device has saved.
+          No connection. Showing a saved copy.
         </Notice>
       )}
       <List
         {...{ items, loading, loadingMore, error, loadMore, refresh }}
         header={overview}
         empty={<NoReviews hasOwn={Boolean(own)} />}
-        footer={shop.sourceId && <MapCredit style={styles.credit} />}
+        footer={footer}
         renderRow={(review) => <ReviewCard key={review.id} review={review} />}
-        onScroll={({ nativeEvent }) => setPastName(nativeEvent.contentOffset.y > NAME_BOTTOM)}
+        onScroll={onScroll}
       />
       <ActionBar>
         <ReviewButton shopId={shopId} hasOwn={Boolean(own)} onPress={open('ReviewEditor')} />
@@ -146,5 +168,5 @@ const styles = StyleSheet.create({
   intro: { paddingTop: space.lg, paddingBottom: 0 },
   reviewsTitle: { paddingBottom: 0 },
   gutters: { paddingHorizontal: space.xl },
-  credit: { marginHorizontal: space.xl, marginTop: space.md },
+  footnote: { marginHorizontal: space.xl, marginTop: space.md },
 });

@@ -8,7 +8,7 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { openInMaps } from '../../device/mapsApp';
 import { usePosition } from '../../hooks/usePosition';
-import { space } from '../../theme';
+import { space, TOUCH_SIZE } from '../../theme';
 
 const AMENITY_WORDS = { outdoorSeating: 'Outdoor seats', wifi: 'Wi-Fi' };
 
@@ -49,6 +49,12 @@ export function Whereabouts({ shop }) {
 }
 
 const styles = StyleSheet.create({
-  line: { minHeight: 44, flexDirection: 'row', alignItems: 'center', gap: space.md },
+  line: {
+    minHeight: TOUCH_SIZE,
+    paddingVertical: space.xs,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+  },
   words: { flex: 1 },
 });

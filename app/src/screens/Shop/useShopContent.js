@@ -26,12 +26,17 @@ export function useShopReviews(shopId) {
     [page.items, userId],
   );
 
-  // The list may be the first to show a review written or edited on another device.
-  const listedAt = page.items.find((review) => review.userId === userId)?.updatedAt;
-  const isBehind = listedAt > (own?.updatedAt ?? '');
+  // The list may be the first to tell that the review was changed on another device, or hidden.
+  const listed = page.items.find((review) => review.userId === userId);
+  const oldest = page.hasMore ? page.items.at(-1).createdAt : '';
+  const belongsInList = own?.status === 'visible' && own.createdAt > oldest;
+  const isBehind = listed
+    ? listed.updatedAt !== own?.updatedAt || own.status === 'hidden'
+    : belongsInList;
+  const shouldSync = isBehind && !own?.sync && !page.loading;
   useEffect(() => {
-    if (isBehind) client.sync();
-  }, [isBehind]);
+    if (shouldSync) client.sync();
+  }, [shouldSync]);
 
   return { own, others: { ...page, items } };
 }

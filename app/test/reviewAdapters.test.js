@@ -1,0 +1,134 @@
+import { ImageManipulator } from 'expo-image-manipulator';
+import * as ImagePicker from 'expo-image-picker';
+import { getHeadingAsync } from 'expo-location';
+import { DeviceMotion, Magnetometer } from 'expo-sensors';
+import { Linking, Platform, Share } from 'react-native';
+import { watchCompass } from '../src/device/compass';
+import { openInMaps } from '../src/device/mapsApp';
+import { choosePhotos, snapPhoto } from '../src/device/photoPicker';
+import { shareLink } from '../src/device/share';
+
+jest.mock('expo-location', () => ({ getHeadingAsync: jest.fn() }));
+jest.mock('expo-sensors', () => ({
+  DeviceMotion: {
+    isAvailableAsync: jest.fn(),
+    setUpdateInterval: jest.fn(),
+    addListener: jest.fn(),
+  },
+  Magnetometer: { isAvailableAsync: jest.fn() },
+}));
+jest.mock('expo-image-picker', () => ({
+  launchImageLibraryAsync: jest.fn(),
+  launchCameraAsync: jest.fn(),
+  requestCameraPermissionsAsync: jest.fn(),
+}));
+jest.mock('expo-image-manipulator', () => ({
+  ImageManipulator: { manipulate: jest.fn() },
+  SaveFormat: { JPEG: 'jpeg' },
+}));
+
+const settle = () => new Promise((resolve) => setTimeout(resolve));
+beforeEach(() => jest.clearAllMocks());
+
+describe('compass', () => {
+  const remove = jest.fn();
+  // An upright phone facing magnetic east. Core Motion's yaw is zero with the top edge to the west.
+  const FACING_EAST = {
+    alpha: Platform.OS === 'ios' ? Math.PI : -Math.PI / 2,
+    beta: Math.PI / 2,
+    gamma: 0,
+  };
+
+  function watchOn({ hasMagnetometer = true, norths = { trueHeading: -1, magHeading: 40 } } = {}) {
+    DeviceMotion.isAvailableAsync.mockResolvedValue(true);
+    DeviceMotion.addListener.mockReturnValue({ remove });
+    Magnetometer.isAvailableAsync.mockResolvedValue(hasMagnetometer);
+    getHeadingAsync.mockResolvedValue(norths);
+    const handlers = { onHeading: jest.fn(), onMissing: jest.fn() };
+    return { ...handlers, stop: watchCompass(handlers) };
+  }
+  const move = (event) => DeviceMotion.addListener.mock.calls[0][0](event);
+
+  test('gives the camera’s heading, and skips events that have no rotation yet', async () => {
+    const { onHeading, stop } = watchOn();
+    await settle();
+    move({});
+    move({ rotation: FACING_EAST });
+    expect(onHeading.mock.calls).toEqual([[expect.closeTo(90)]]);
+    stop();
+    expect(remove).toHaveBeenCalled();
+  });
+
+  test('turns magnetic north into true north', async () => {
+    const { onHeading } = watchOn({ norths: { trueHeading: 8, magHeading: 353 } });
+    await settle();
+    move({ rotation: FACING_EAST });
+    expect(onHeading).toHaveBeenCalledWith(expect.closeTo(105));
+  });
+
+  test('reports a device without a magnetometer', async () => {
+    const { onMissing } = watchOn({ hasMagnetometer: false });
+    await settle();
+    expect(onMissing).toHaveBeenCalledTimes(1);
+  });
+
+  test('never starts the sensors when stopped at once', async () => {
+    watchOn().stop();
+    await settle();
+    expect(DeviceMotion.addListener).not.toHaveBeenCalled();
+  });
+});
+
+describe('photos', () => {
+  beforeEach(() => {
+    ImageManipulator.manipulate.mockImplementation((uri) => {
+      let size = { width: 3024, height: 4032 };
+      const context = {
+        release: jest.fn(),
+        resize: (to) => ((size = to), context),
+        async renderAsync() {
+          if (uri === 'broken') throw new Error('Could not decode');
+          const saveAsync = async ({ format }) => ({
+            uri: `${uri} ${size.width}×${size.height}.${format}`,
+          });
+          return { ...size, saveAsync, release: jest.fn() };
+        },
+      };
+      return context;
+    });
+  });
+
+  test('are shrunk to JPEGs, and a broken one does not lose the others', async () => {
+    ImagePicker.launchImageLibraryAsync.mockResolvedValue({
+      assets: [{ uri: 'broken' }, { uri: 'heic' }],
+    });
+    expect(await choosePhotos(4)).toEqual({
+      uris: ['heic 960×1280.jpeg'],
+      problem: expect.stringMatching(/could not be read/),
+    });
+  });
+
+  test('cancelling is no problem, and a refused camera is', async () => {
+    ImagePicker.launchImageLibraryAsync.mockResolvedValue({ canceled: true, assets: null });
+    expect(await choosePhotos()).toEqual({ uris: [], problem: null });
+    ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: false });
+    expect((await snapPhoto()).problem).toMatch(/Allow the camera/);
+    expect(ImagePicker.launchCameraAsync).not.toHaveBeenCalled();
+  });
+});
+
+test('a café opens in the platform’s own maps app, whatever its name', async () => {
+  const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue();
+  await openInMaps({ name: 'B&B (Mitte)', lat: 52.5, lng: 13.4 });
+  expect(openURL).toHaveBeenCalledWith(
+    Platform.OS === 'ios'
+      ? 'https://maps.apple.com/?ll=52.5,13.4&q=B%26B%20%28Mitte%29'
+      : 'geo:52.5,13.4?q=52.5,13.4(B%26B%20%28Mitte%29)',
+  );
+});
+
+test('a shared link leads to the web app on the same server', async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({});
+  await shareLink({ title: 'Corner Cup', text: 'Corner Cup, Berlin', path: '/cafes/1' });
+  expect(share.mock.calls[0][0].message).toMatch(/^Corner Cup, Berlin\nhttp:\/\/[^/]+\/cafes\/1$/);
+});
