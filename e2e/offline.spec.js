@@ -1,5 +1,6 @@
 import { addHistory } from '../server/test/support/history.js';
 import { addBag, logCup, rowsOf } from './brewingSteps.js';
+import { cupPicture, pickFiles } from './reviewSteps.js';
 import {
   button,
   checkScreen,
@@ -171,4 +172,37 @@ test('5,000 brews are all there after a restart with no server', async ({
   await cutOffApi(context);
   await page.reload();
   await expect(shown(page, /^All 5,?000 brews/)).toBeVisible();
+});
+
+test('bag photos show offline, whether taken here or on another device, and upload later', async ({
+  page,
+  context,
+  server,
+}) => {
+  const ann = await server.signIn();
+  const photo = await cupPicture('#c9a27c').toBuffer();
+  const { key } = (await ann.upload('/media', { photo })).body;
+  await addBag(ann, { name: 'From the tablet', photoKey: key });
+  const drawnPhotos = () =>
+    page
+      .locator('img[src^="blob:"]')
+      .evaluateAll((images) => images.filter((image) => image.naturalWidth > 0).length);
+  await signIn(page, server, { path: '/shelf' });
+  await expect.poll(drawnPhotos).toBe(1);
+  await button(page, 'Add manually').click();
+  await field(page, 'Name').fill('Taken here');
+
+  await cutOffApi(context);
+  await pickFiles(page, [photo]);
+  await expect(button(page, /^Remove .*photo/)).toBeVisible();
+  await button(page, 'Save').click();
+  await expect(field(page, 'Name')).toHaveCount(0);
+  await page.goto('/shelf');
+  await expect.poll(drawnPhotos).toBe(2);
+
+  await context.unroute('**/api/**');
+  await page.goto('/unsent');
+  await expect(shown(page, 'Everything is sent')).toBeVisible();
+  const [{ name, photoKey }] = await rowsOf(ann, 'bags');
+  expect([name, (await ann.get(`/media/${photoKey}`)).status]).toEqual(['Taken here', 200]);
 });

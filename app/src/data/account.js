@@ -30,6 +30,7 @@ export function createAccount(userId, { api, storage, files, tabs, timers, newId
     keptPhotos: {},
   }));
   let closed = false;
+  let refreshing;
   const disk = createAccountStorage(storage, userId);
   const view = createView(userId);
   const onError = (error) => error.isAxiosError || report(error);
@@ -81,8 +82,10 @@ export function createAccount(userId, { api, storage, files, tabs, timers, newId
 
   async function settle(paths) {
     const settled = store.getState().settling;
-    await reads.refresh([...paths]);
-    if (settled.length === 0) return;
+    const own = Promise.allSettled([refreshing, reads.refresh([...paths])]).then(() => undefined);
+    await (refreshing = own);
+    // A later refresh cuts this one's reads short, and then it is the one to wait for.
+    if (own !== refreshing || settled.length === 0) return;
     store.setState(({ settling }) => ({ settling: settling.filter((e) => !settled.includes(e)) }));
   }
 
@@ -129,9 +132,10 @@ export function createAccount(userId, { api, storage, files, tabs, timers, newId
   const changes = lane('send', sendAndPull);
   const uploads = lane('upload', upload);
 
+  /** Resolves without waiting for uploads, which can take minutes. */
   function send(options) {
     if (outbox.entries().some(isUpload)) uploads.run(options);
-    return changes.run(options).then(uploads.idle);
+    return changes.run(options);
   }
 
   const writes = createWrites({ ...parts, outbox, photos });

@@ -27,6 +27,7 @@ export const FAULTS = {
 };
 
 export const isWrite = (config) => config.method !== 'get';
+export const toBags = (config) => isWrite(config) && config.url.startsWith('/bags');
 
 /**
  * A phone for the real data layer to run on, against a real server. Its storage, files and token
