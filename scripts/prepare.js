@@ -1,13 +1,24 @@
 // npm runs this before it packs the project, which includes installing it from a git URL. The
 // package needs the built web app. npm also runs it after an install inside a checkout, which does
 // not: `npm start` builds when it has to.
-import { realpathSync } from 'node:fs';
+import { existsSync, realpathSync } from 'node:fs';
+import { ensureInstalled } from './lib/install.js';
 import { inProject } from './lib/project.js';
 
-const installingInto = process.env.npm_config_local_prefix;
-const packing = ['pack', 'publish'].includes(process.env.npm_command);
+const { env } = process;
 
-if (packing) await (await import('./lib/install.js')).ensureInstalled();
-if (packing || realpathSync(installingInto) !== realpathSync(inProject())) {
+// npm would report success, and leave the command pointing at a clone that it has deleted.
+if (env.npm_config_global && env._PACOTE_NO_PREPARE_ && !env.npm_config_install_links) {
+  console.error('To install globally from git, add --install-links to the npm command.');
+  process.exit(1);
+}
+
+const packing = ['pack', 'publish'].includes(env.npm_command);
+if (packing || realpathSync(env.npm_config_local_prefix) !== realpathSync(inProject())) {
+  if (!existsSync(inProject('node_modules/expo'))) {
+    // The build tools belong in this folder, whatever npm was asked to do with the package.
+    for (const setting of ['global', 'prefix', 'dry_run']) delete env[`npm_config_${setting}`];
+    await ensureInstalled();
+  }
   await import('./build-web.js');
 }
