@@ -139,6 +139,26 @@ const LAYOUTS = {
     ['60 MAGPIE', 'COFFEE ROASTERS', '', '40 ESPRESSO', 'WHOLE BEAN', '250g'],
     { name: 'Espresso' },
   ],
+  '"coffee" under the name, and a logo far from both': [
+    [
+      '80 TAMARACK',
+      '',
+      '',
+      '40 Night Bus',
+      'COFFEE',
+      'Cocoa, Fig, Walnut',
+      'Peru | Roasted in Berlin',
+    ],
+    { roaster: 'Tamarack', name: 'Night Bus', origin: 'Peru' },
+  ],
+  'a logo over a table': [
+    ['70 TAMARACK', '', 'Farm: La Lomita', 'Country: Peru', 'Process: Washed'],
+    { roaster: 'Tamarack', name: 'La Lomita' },
+  ],
+  'a name that starts with a process': [
+    ['30 Mill Pond Roasters', '', '50 Honey Badger', 'Espresso', '250g'],
+    { name: 'Honey Badger', process: '', roaster: 'Mill Pond Roasters' },
+  ],
   'honey as a note': [
     ['40 Kenya Thiriku', 'Grapefruit', 'Honey', 'Blackberry'],
     { process: '', tastingNotes: ['Grapefruit', 'Honey', 'Blackberry'] },

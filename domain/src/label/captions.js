@@ -18,7 +18,12 @@ function isCaptionAt({ tokens, isProse, text }, at, prominence) {
   const isFirst = tokens.slice(0, at).every((before) => before.caption);
   if (!isFirst) return isSeparator(token.gap) && token.size > 1 && !token.farm;
   // "Finca" and "Roasted" start a name or a note more often than they head a value.
-  const startsValue = token.farm || token.adjective || token.note || next?.roastery || next?.coffee;
+  const startsValue =
+    token.farm ||
+    token.adjective ||
+    token.note ||
+    next?.coffee ||
+    tokens.some((word) => word.roastery && token.caption !== 'roaster');
   return !startsValue || !next || isSeparator(next.gap) || /^\d/.test(next.key);
 }
 

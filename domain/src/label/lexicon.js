@@ -59,7 +59,7 @@ const outerLettersOf = (key) => [`${key[0]}-`, `-${key.at(-1)}`];
 
 for (const [key, term] of byKey) {
   if (key.length < MIN_GUESS_LENGTH) continue;
-  if (!byShape.has(shapeOf(key))) byShape.set(shapeOf(key), term);
+  if (!term.filler && !byShape.has(shapeOf(key))) byShape.set(shapeOf(key), term);
   if (term.note?.isEnglish === false && key.length < 8) continue;
   for (const letter of outerLettersOf(key)) {
     if (!byOuterLetter.has(letter)) byOuterLetter.set(letter, []);
@@ -100,6 +100,7 @@ function nearestWithin(key, mostMistakes, kind) {
       byKey.has(key.slice(0, -1))
     )
       continue;
+
     const mistakes = distance(key, other);
     if (mistakes <= allowed) [nearest, allowed] = [other, mistakes - 1];
   }

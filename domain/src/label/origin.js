@@ -1,33 +1,52 @@
-import { lineAbove, lineBelow } from './geometry.js';
 import { isContactLine } from './contacts.js';
+import { lineAbove, lineBelow } from './geometry.js';
+import { isKnown } from './tokens.js';
 
 const MAX_COUNTRIES = 4;
 
-// Growers whose own roasters print the country in their address.
+// Growers that are printed far more often in a roaster's address than as an origin.
 const ROASTING_COUNTRIES = new Set(['Australia', 'China', 'Malaysia', 'Taiwan']);
 
-const [CAPTIONED, PRINTED, IN_PROSE, DOUBTFUL] = [4, 3, 2, 1];
+const [PRINTED, IN_PASSING, DOUBTFUL] = [3, 2, 1];
+
+function isRoastersPlace(token, line, lines) {
+  const at = line.tokens.indexOf(token);
+  const leadIn =
+    at === 0
+      ? lineAbove(line, lines, 0.6)?.tokens.slice(-1)
+      : line.tokens.slice(Math.max(0, at - 3), at);
+  const isOverPhoneNumber = /^(tel|phone)$/.test(lineBelow(line, lines, 0.5)?.tokens[0].key);
+  return (
+    leadIn?.some((word) => word.madeIn || (at > 0 && word.town)) ||
+    token.field === 'roaster' ||
+    isContactLine(line) ||
+    isOverPhoneNumber
+  );
+}
+
+/** In a sentence, a farmer called Salvador, a "Kenyan style" wash, or a chance likeness. */
+function isInPassing(token, line) {
+  const isAdjective =
+    token.country && token.spelling !== token.country && /^salvador$|(an|ese)$/.test(token.key);
+  const isAmongStrangers = line.tokens.filter((word) => !isKnown(word)).length >= 3;
+  return (
+    line.isProse ||
+    isAdjective ||
+    ['producer', 'process'].includes(token.field) ||
+    (token.isGuess && isAmongStrangers) ||
+    line.tokens.some((word) => word.roastery)
+  );
+}
 
 function strengthOf(token, line, lines) {
-  const before = line.tokens.slice(0, line.tokens.indexOf(token));
-  const isAfterMadeIn = [...before, lineAbove(line, lines, 0.6)?.tokens.at(-1)].some(
-    (word) => word?.madeIn,
-  );
-  if (isAfterMadeIn || token.field === 'roaster') return 0;
   // Colombia and Java are also varieties.
   if (token.field === 'variety' && (token.variety || token.country === 'Colombia')) return DOUBTFUL;
-  if (token.field === 'origin') return CAPTIONED;
-  // A farmer called Salvador, a "Kenyan style" wash.
-  const isAside =
-    token.field === 'producer' ||
-    token.field === 'process' ||
-    (/^salvador$|(an|ese)$/.test(token.key) && token.country && token.spelling !== token.country);
-  if (isContactLine(line) || line.tokens.some((word) => word.town)) return 0;
-  // The line over a phone number is a shop's address.
-  if (/^(tel|phone)$/.test(lineBelow(line, lines, 0.5)?.tokens[0].key)) return 0;
-  if (ROASTING_COUNTRIES.has(token.country)) return DOUBTFUL;
+  if (token.field === 'origin') return PRINTED;
+  if (isRoastersPlace(token, line, lines)) return 0;
+  if (ROASTING_COUNTRIES.has(token.country))
+    return line.tokens.some((word) => word.process || word.variety || word.region) ? PRINTED : 0;
   if (token.isGuess && token.key.length < 7) return token.country ? DOUBTFUL : 0;
-  return line.isProse || isAside || line.tokens.some((word) => word.roastery) ? IN_PROSE : PRINTED;
+  return isInPassing(token, line) ? IN_PASSING : PRINTED;
 }
 
 function mentionsIn(lines) {
@@ -45,8 +64,8 @@ function mentionsIn(lines) {
 }
 
 function strongest(mentions) {
-  const best = Math.min(PRINTED, Math.max(...mentions.map(({ strength }) => strength)));
-  return mentions.filter(({ strength }) => strength >= best);
+  const best = Math.max(...mentions.map(({ strength }) => strength));
+  return mentions.filter(({ strength }) => strength === best);
 }
 
 const isBlend = (lines) =>
@@ -78,8 +97,7 @@ export function findOrigin(lines) {
   const mentions = mentionsIn(lines);
   const named = strongest(mentions.filter(({ token }) => token.country));
   const regions = strongest(mentions.filter(({ token }) => token.region));
-  const isNamed =
-    named.length > 0 && !(named[0].strength < PRINTED && regions[0]?.strength > named[0].strength);
+  const isNamed = named.length > 0 && !(regions[0]?.strength > named[0].strength);
   const used = isNamed
     ? [...named, ...otherPartsOf(named, regions, lines)]
     : agreeing(regions, lines);
@@ -88,19 +106,15 @@ export function findOrigin(lines) {
 
   const region =
     countries.length === 1 &&
+    !isBlend(lines) &&
     regions.find(({ country, token }) => country === countries[0] && /[a-z]/.test(token.key));
   const isSure =
-    used.every(({ strength }) => strength >= IN_PROSE) &&
+    used.every(({ strength }) => strength >= IN_PASSING) &&
     used.some(({ token }) => !token.isGuess && !token.variety);
-  if (
-    !isSure &&
-    used.every(({ strength }) => strength === DOUBTFUL) &&
-    used.some(({ token }) => ROASTING_COUNTRIES.has(token.country))
-  )
-    return null;
+
   return {
     value: [...countries, ...(region ? [region.token.spelling] : [])].join(', '),
-    confidence: isSure ? 0.95 - 0.1 * (countries.length > 1) - 0.1 * !isNamed : 0.6,
+    confidence: isSure ? 0.9 : 0.6,
     lines: used.map(({ line }) => line),
   };
 }

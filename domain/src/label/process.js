@@ -1,4 +1,4 @@
-import { isSeparator, withBoldGuesses } from './tokens.js';
+import { isKnown, isNumber, isSeparator, withBoldGuesses } from './tokens.js';
 
 const [CAPTIONED, PRINTED, IN_PROSE] = [3, 2, 1];
 const NOT_A_PROCESS =
@@ -41,6 +41,15 @@ function strengthOf(token, line, noteLines) {
   const next = line.tokens[line.tokens.indexOf(token) + 1];
   const isBeforeCaption = next?.caption === 'process' && !isSeparator(next.gap);
   if (token.field === 'process' || isBeforeCaption) return CAPTIONED;
+  // "Honey Badger" and "Natural Selection" are names.
+  const startsName =
+    /^(honey|natural)$/.test(token.key) &&
+    token === line.tokens[0] &&
+    next &&
+    !isSeparator(next.gap) &&
+    !isKnown(next) &&
+    !isNumber(next);
+  if (startsName) return 0;
   if (token.note && !isHoneyProcess(token, line, noteLines)) return 0;
   if (token.process === 'Natural' && NOT_A_PROCESS.test(line.text)) return 0;
   if (token.isGuess && (line.isProse || token.key.length < 6)) return 0;

@@ -73,7 +73,7 @@ function* fromShelf(shelfRoasters, lines, titles) {
     const printed = printedAs(key, lines, titles).find((match) =>
       isCommon
         ? match.tokens.some(isTrade) && keyOfTokens(match.tokens) === key
-        : match.isWhole || match.tokens.some(isTrade),
+        : !match.tokens.every(isGeneric) && (match.isWhole || match.tokens.some(isTrade)),
     );
     if (printed || sites.some((site) => isSameRoaster(site, key))) {
       yield { value, tokens, lines: printed?.lines ?? [], strength: ON_THE_SHELF };
@@ -87,7 +87,7 @@ const clarityOf = ({ lines }) => Math.min(1, ...lines.map((line) => line.confide
 const spellingMerit = (clue) =>
   (clue.value ? 10 : 0) +
   4 * clarityOf(clue) +
-  0.3 * clue.tokens.some(isTrade) -
+  0.3 * clue.tokens.filter(isTrade).length -
   Boolean(clue.isGuessedSpelling) +
   0.05 * clue.strength;
 

@@ -1,9 +1,10 @@
 // Each clue is `{tokens, lines, strength}`: a name, where it is printed, and how surely it is the roaster's.
 import { gapBetween, lineAbove, lineAfter, lineBefore, lineBelow } from './geometry.js';
-import { hasAny, isGeneric, isOwnWord, isTrade } from './titles.js';
+import { bodySizeOf } from './lines.js';
+import { hasAny, isGeneric, isOwnWord, isTrade, LOT_FACTS } from './titles.js';
 import { isNumber, isSeparator, spaced, splitWhere } from './tokens.js';
 
-const LOT_WORDS = ['country', 'region', 'variety', 'process', 'style', 'farm'];
+const LOT_WORDS = [...LOT_FACTS, 'style', 'farm'];
 
 const isNameWord = (token) => !token.prose && !token.madeIn && !token.company && !token.isCaption;
 const isDistinct = (token) => isOwnWord(token) || (isNumber(token) && token.key.length <= 3);
@@ -91,6 +92,7 @@ function wordsBefore({ tokens, isProse }, end) {
 
 /** A name and its trade on one line: "Acme Coffee Co.", "Rösterei Acme", "Acme GmbH". */
 export function* tradeNames(lines, titles) {
+  const bodySize = bodySizeOf(lines);
   for (const line of lines) {
     const { tokens } = line;
     const at = tokens.findIndex((token) => isTradeOrCo(token) || isTagline(token) || token.company);
@@ -126,6 +128,7 @@ export function* tradeNames(lines, titles) {
     const isPartOfLine =
       !isFirm && tokens.some((token) => !name.includes(token) && !isGeneric(token));
     const isUnusualOrder = follows && !isFirm && !leadsName(trade[0]);
+    if (isUnusualOrder && line.size < 1.2 * bodySize) continue;
     yield {
       tokens: [...above.flatMap((each) => each.tokens), ...name].map(spaced),
       lines: [...above, line],

@@ -7,6 +7,8 @@ const MIN_CONFIDENCE = 0.75;
 const MAX_WORDS = 10;
 const MAX_LINES = 3;
 
+export const LOT_FACTS = ['country', 'region', 'variety', 'process'];
+
 export const isTrade = (token) => Boolean(token.roastery || token.coffee);
 
 /** A word that every bag might carry, and that therefore tells no bag from another. */
@@ -30,7 +32,12 @@ export const isGeneric = (token) =>
 export const isOwnWord = (token) =>
   isKnown(token)
     ? Boolean(
-        token.note || token.adjective || token.noteEnding || token.caption || token.otherGoods,
+        token.note ||
+        token.adjective ||
+        token.noteEnding ||
+        token.caption ||
+        token.otherGoods ||
+        token.ordinary,
       ) &&
       !isGeneric(token) &&
       !token.process
@@ -38,6 +45,10 @@ export const isOwnWord = (token) =>
 
 export const hasAny = ({ tokens }, ...kinds) =>
   tokens.some((token) => !token.isGuess && kinds.some((kind) => token[kind]));
+
+/** Whether a title says nothing beyond these kinds of word and generic ones. */
+export const isOnly = ({ tokens }, ...kinds) =>
+  tokens.every((token) => isGeneric(token) || kinds.some((kind) => token[kind]));
 
 function canBeTitle(line) {
   const { tokens, text, confidence } = line;
@@ -72,8 +83,6 @@ function isSameType(line, other) {
   const tolerance = isCapitals(line) === isCapitals(other) ? 0.25 : 0.1;
   return Math.abs(Math.log(line.size / other.size)) < tolerance;
 }
-
-const LOT_FACTS = ['country', 'region', 'variety', 'process'];
 
 /** Whether two neighbouring lines are one title, and not two entries in a column of facts. */
 function wrapsOnto(line, next, bodySize) {

@@ -2,7 +2,7 @@ import { keyOf, LONGEST_TERM_WORDS, phrasesOf, wordsOf } from '../vocabulary/ter
 import { exactTerm, nearTerm, nearTermOfKind } from './lexicon.js';
 
 const LONGEST_GUESS_WORDS = 3;
-const MAX_GLUED_LETTERS = 40;
+const GLUED_LETTERS = { min: 9, max: 30 };
 const CLEARLY_READ = 0.96;
 const BLURRED = 0.9;
 const WORD = /\p{Script=Han}|(?:(?!\p{Script=Han})[\p{L}\p{N}])+(?:['’]\p{L}+)?/gu;
@@ -23,67 +23,70 @@ function unglue(word) {
   return null;
 }
 
+function partsOf(word) {
+  if (word.length < GLUED_LETTERS.min || word.length > GLUED_LETTERS.max) return [word];
+  return unglue(word) ?? word.split(/(?<=\p{Ll}{3})(?=\p{Lu}\p{Ll}{2})/u);
+}
+
 function wordsIn(text) {
   let end = 0;
   return [...text.matchAll(WORD)].flatMap(({ 0: word, index }) => {
     const gap = text.slice(end, index);
     end = index + word.length;
-    const mayBeGlued = word.length >= 9 && word.length <= MAX_GLUED_LETTERS;
-    const parts = (mayBeGlued &&
-      (unglue(word) ?? word.split(/(?<=\p{Ll}{3})(?=\p{Lu}\p{Ll}{2})/u))) || [word];
-    return parts.map((part, at) => ({ text: part, key: keyOf(part), gap: at === 0 ? gap : ' ' }));
+    return partsOf(word).map((part, at) => ({ text: part, key: keyOf(part), gap: at ? ' ' : gap }));
   });
+}
+
+/** No term runs over a comma, though one may hold an ampersand or the dots of "s.r.o.". */
+function isUnbroken(run) {
+  const isAbbreviation = run.slice(0, -1).every(({ key }) => key.length <= 2);
+  return isAbbreviation || run.slice(1).every(({ gap }) => !isSeparator(gap.replace('&', '')));
+}
+
+/** Stray spaces may split a word, but "chocolate y" is not "chocolatey". */
+function spelledTerm(key, run) {
+  const term = exactTerm(key);
+  const isSplit = term && run.length > wordsOf(term.spelling).length;
+  const endsInLink = isSplit && exactTerm(run.at(-1).key)?.link;
+  return endsInLink && exactTerm(keyOfTokens(run.slice(0, -1))) ? undefined : term;
+}
+
+function misreadTerm(key, run, confidence) {
+  const term = nearTerm(key, confidence > CLEARLY_READ);
+  if (!term) return undefined;
+  const spelt = wordsOf(term.spelling);
+  // A short word would vanish among the mistakes, unless it belongs to the term.
+  if (run.some((word) => word.key.length <= 2 && !spelt.includes(word.key))) return undefined;
+  // A lost space on top of misread letters is too far a stretch: "Mountain" is not Mount Apo.
+  if ((term.region || term.country) && spelt.length > run.length) return undefined;
+  return { ...term, isGuess: true };
 }
 
 /**
  * A line of text as tokens `{text, key, gap}`, where `gap` is what stands before the token. The words
- * of a known term make one token, which also has the term's kinds, and `isGuess` if it was misread.
+ * of a known term make one token, which also has the term's kinds, its `size` in words, and `isGuess`
+ * if it was misread.
  */
 export function tokensOf(text, confidence) {
   const words = wordsIn(text);
   const keys = words.map(({ key }) => key);
-  const found = new Map();
-  const owners = words.map(() => null);
+  const owners = [...words];
 
-  function claim(longest, lookUp, canTake) {
+  function claim(longest, lookUp, canJoin) {
     for (const { start, size, key } of phrasesOf(keys, longest)) {
-      const run = words.slice(start, start + size);
-      if (!canTake(owners.slice(start, start + size), run)) continue;
-      const isAbbreviation = run.slice(0, -1).every((word) => word.key.length <= 2);
-      if (
-        !isAbbreviation &&
-        run.slice(1).some(({ gap }) => /[^&]/.test(gap.trim()) && isSeparator(gap))
-      )
-        continue;
-      const term = lookUp(key, run);
+      const [run, taken] = [words, owners].map((all) => all.slice(start, start + size));
+      const isOpen = !taken.every(isKnown) && taken.filter(isKnown).every(canJoin);
+      const term = isOpen && isUnbroken(run) && lookUp(key, run, confidence);
       if (!term) continue;
       const printed = run.map((word, at) => (at ? word.gap : '') + word.text).join('');
-      const token = { ...term, text: printed, key, gap: run[0].gap, size };
-      found.set(start, token);
-      owners.fill(token, start, start + size);
+      owners.fill({ ...term, text: printed, key, gap: run[0].gap, size }, start, start + size);
     }
   }
 
-  claim(LONGEST_TERM_WORDS, exactTerm, (taken) => taken.every((owner) => !owner));
-  claim(
-    LONGEST_GUESS_WORDS,
-    (key, run) => {
-      const term = nearTerm(key, confidence > CLEARLY_READ);
-      // A short word would vanish among the mistakes, unless it belongs to the term.
-      const keepsShortWords =
-        term &&
-        run.every((word) => word.key.length > 2 || wordsOf(term.spelling).includes(word.key));
-      return keepsShortWords && { ...term, isGuess: true };
-    },
-    // A guess may take in a known word: "Milk Chocolat".
-    (taken) =>
-      taken.some((owner) => !owner) &&
-      taken.every((owner) => !owner || (owner.size === 1 && !owner.isGuess)),
-  );
-  return words.flatMap((word, at) => {
-    if (!owners[at]) return [word];
-    return found.get(at) === owners[at] ? [owners[at]] : [];
-  });
+  claim(LONGEST_TERM_WORDS, spelledTerm, () => false);
+  // A guess may take in a known word: "Milk Chocolale".
+  claim(LONGEST_GUESS_WORDS, misreadTerm, (token) => token.size === 1 && !token.isGuess);
+  return [...new Set(owners)];
 }
 
 /** In a blurred line, takes each unknown word for the nearest term of `kind`. */
@@ -95,9 +98,11 @@ export const withBoldGuesses = (tokens, { confidence }, kind) =>
 
 export const isKnown = (token) => token.spelling !== undefined;
 export const isNumber = (token) => /^\d/.test(token.key) && !isKnown(token);
+
 /** A token that started its line, fit to follow another. */
 export const spaced = (token) =>
   token.gap || /\p{Script=Han}/u.test(token.text) ? token : { ...token, gap: ' ' };
+
 export const keyOfTokens = (tokens) => tokens.map(({ key }) => key).join('');
 
 /** Tokens in runs, with a new run wherever `startsRun` says so. */

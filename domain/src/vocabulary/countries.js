@@ -14,7 +14,7 @@ const OTHER_SPELLINGS = {
     哥伦比亚`,
   'Costa Rica': 'Costa Rican, Kostaryka, Kostarika, 哥斯达黎加',
   'Côte d’Ivoire': 'Ivory Coast',
-  Cuba: 'Kuba',
+  Cuba: 'Cuban, Kuba',
   'DR Congo': 'Congo, Kongo, DRC, Democratic Republic of Congo, Democratic Republic of the Congo',
   'Dominican Republic': 'República Dominicana, Dominikanische Republik, Dominikana',
   Ecuador: 'Ecuadorian, Équateur, Ekwador, Ekvádor, 厄瓜多尔',

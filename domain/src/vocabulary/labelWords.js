@@ -61,6 +61,9 @@ export const LABEL_WORDS = {
     green tea, black tea, white tea, herbal tea, loose leaf, tea bags, steep, yerba mate, cacao, cocoa,
     chocolate bar, bean to bar, cocoa butter, beer, ale, ipa, lager, stout, brewery, abv, alc, vol, wine,
     vino, winery, sulfites, whisky, rum, gin, flour, rice, pasta, sauce, shampoo, soap, nutrition facts, 茶`,
+  // Everyday words that are a letter or two from a coffee term.
+  ordinary:
+    'american, african, asian, money, current, panorama, indiana, columbus, marcela, router, timer',
   link: `overall, plus, some, touch, hints, undertones, alongside, followed, and, with, of, the, a, an, in, on, to, for, from, by, at, or, und, mit, von, et, avec, de, du, y,
     con, e, com, en, met, och, og, i, z, dan`,
   // Only sentences have these.

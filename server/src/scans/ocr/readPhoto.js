@@ -45,18 +45,13 @@ function textAreaOf(readings, picture) {
   const corners = readings.filter(isLegible).flatMap(cornersOf);
   if (corners.length === 0) return { x: 0, y: 0, width: picture.width, height: picture.height };
   const margin = 0.06 * Math.max(picture.width, picture.height);
-  const span = (values, size) => {
+  const span = (axis, size) => {
+    const values = corners.map((corner) => corner[axis]);
     const start = Math.max(0, Math.round(Math.min(...values) - margin));
     return [start, Math.min(size, Math.round(Math.max(...values) + margin)) - start];
   };
-  const [x, width] = span(
-    corners.map((corner) => corner.x),
-    picture.width,
-  );
-  const [y, height] = span(
-    corners.map((corner) => corner.y),
-    picture.height,
-  );
+  const [x, width] = span('x', picture.width);
+  const [y, height] = span('y', picture.height);
   return { x, y, width, height };
 }
 
@@ -103,7 +98,8 @@ function isSameLine(known, box) {
  */
 export async function readPhoto(models, pixels, budgetMs) {
   const deadline = performance.now() + budgetMs;
-  const scan = { models, picture: pictureOf(pixels), readings: [], deadline: Infinity };
+  // The survey may overrun, as nothing is read without it.
+  const scan = { models, picture: pictureOf(pixels), readings: [], deadline: deadline + budgetMs };
   await readBoxes(scan, await models.findLines(scan.picture, SIDES.survey), { isThorough: false });
   scan.deadline = deadline;
 
