@@ -64,6 +64,8 @@ test('a draft needs only a title; publishing needs the text or the video', () =>
   assert.deepEqual(faultsOf({ ...draft, kind: 'video', status: 'published' }), ['videoUrl']);
   assert.deepEqual(faultsOf({ ...draft, videoUrl: 'https://example.com/page' }), ['videoUrl']);
   assert.deepEqual(faultsOf({ ...draft, bodyMarkdown: '> '.repeat(5000) }), ['bodyMarkdown']);
+  assert.deepEqual(faultsOf({ ...draft, bodyMarkdown: '*a '.repeat(5000) }), ['bodyMarkdown']);
+  assert.deepEqual(faultsOf({ ...draft, bodyMarkdown: '**Fine**\n\n'.repeat(1000) }), []);
 });
 
 test('a video link is taken as people paste it', () => {

@@ -14,6 +14,13 @@ const TOO_DEEP = new RegExp(
   'm',
 );
 
+// Pairing emphasis marks takes time that grows with the square of their number in a paragraph.
+const MAX_MARKS = 300;
+const hasFewMarks = (body) =>
+  body
+    .split(/\n[ \r]*\n/)
+    .every((paragraph) => paragraph.replace(/[^*_~]/g, '').length <= MAX_MARKS);
+
 export const topic = z.enum(Object.keys(TOPICS), 'Pick a topic');
 const kind = z.enum(Object.keys(POST_KINDS), 'Pick article or video');
 
@@ -33,6 +40,7 @@ export const postInput = z
     title: requiredText(MAX_POST_TITLE, 'Title'),
     bodyMarkdown: text(MAX_POST_BODY, 'The text')
       .refine((body) => !TOO_DEEP.test(body), `Nest quotes and lists up to ${MAX_NESTING} deep`)
+      .refine(hasFewMarks, `A paragraph can have up to ${MAX_MARKS} of the marks * _ and ~`)
       .default(''),
     videoUrl: videoUrl.default(null),
     status: z.enum(['draft', 'published']).default('draft'),
