@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { countOf } from '@coffee-guide/domain/common/text';
 import { FlavorPills } from '../../components/flavor/FlavorPills';
 import { TasteFit } from '../../components/flavor/TasteFit';
@@ -7,7 +8,7 @@ import { CuppingFold } from './CuppingFold';
 import { useShopQuery } from './useShopContent';
 
 /** What reviewers taste here, and how that suits the reader. */
-export function InTheCup({ shopId }) {
+export const InTheCup = memo(function InTheCup({ shopId }) {
   const { data } = useRemote('/reviews/summary', useShopQuery(shopId));
   if (!data || (data.topNotes.length === 0 && !data.meanCupping)) return null;
   return (
@@ -23,4 +24,4 @@ export function InTheCup({ shopId }) {
       )}
     </Section>
   );
-}
+});

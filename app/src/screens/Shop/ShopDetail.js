@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { withFirstReview } from '@coffee-guide/domain/reviews/shopView';
 import { client } from '../../client';
@@ -69,7 +69,10 @@ function ShopPage({ shopId, shop, fromCache, navigation }) {
   const [pastName, setPastName] = useState(false);
   const [reporting, setReporting] = useState(false);
   const open = (route) => () => navigation.navigate(route, { shopId });
-  const { items, loadingMore, loadMore } = others;
+  // What lies below the first screenful is drawn a moment later, so that the page opens at once.
+  const isWhole = useDeferredValue(true, false);
+  const { loadingMore, loadMore } = others;
+  const items = isWhole ? others.items : [];
   // The count already says when there is nothing to wait for.
   const { loading, error } = shop.reviewCount > 0 ? others : {};
 
@@ -102,7 +105,7 @@ function ShopPage({ shopId, shop, fromCache, navigation }) {
         known={Boolean(served.data)}
         onAdd={open('OfferingEditor')}
       />
-      <InTheCup shopId={shopId} />
+      {isWhole && <InTheCup shopId={shopId} />}
       <Section title="Reviews" flush style={styles.reviewsTitle} />
     </>
   );
@@ -132,7 +135,7 @@ function ShopPage({ shopId, shop, fromCache, navigation }) {
       <List
         {...{ items, loading, loadingMore, error, loadMore, refresh }}
         header={overview}
-        empty={<NoReviews hasOwn={Boolean(own)} />}
+        empty={others.items.length === 0 ? <NoReviews hasOwn={Boolean(own)} /> : null}
         footer={footer}
         renderRow={(review) => <ReviewCard key={review.id} review={review} />}
         onScroll={onScroll}

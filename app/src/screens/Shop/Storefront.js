@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 import { isOpen } from '@coffee-guide/domain/shops/hours';
@@ -38,7 +39,7 @@ function Bicycle() {
 }
 
 /** Stands in for photos. Its lights are on while the café is open, and it has a terrace if the café does. */
-export function Storefront({ shop }) {
+export const Storefront = memo(function Storefront({ shop }) {
   const awning = AWNINGS[parseInt(shop.id.slice(-4), 16) % AWNINGS.length];
   const glass = isOpen(shop, useMinute()) === false ? colors.fill : colors.warningFill;
   const hasTerrace =
@@ -70,6 +71,6 @@ export function Storefront({ shop }) {
       </Svg>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({ scene: { flex: 1, backgroundColor: colors.tint } });
