@@ -1,101 +1,12 @@
 import { existsSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
-import { metresBetween } from '@coffee-guide/domain/common/geo';
-import sharp from 'sharp';
 import { importShops } from '../server/src/shops/import/importShops.js';
-import { addCafes, BERLIN } from '../server/test/support/shops.js';
+import { addCafes } from '../server/test/support/shops.js';
 import { button, checkScreen, expect, field, shown, signIn, test } from './support/index.js';
+import { addTown, drag, expectRows, filter, headline, pin, rows } from './support/map.js';
 
 const BERLIN_FILE = fileURLToPath(new URL('../../shared/data/osm/berlin.geojson', import.meta.url));
 const LISBON = { lat: 38.72509, lng: -9.1498 };
-
-const reviewed = (stars, traits = {}) => ({
-  avgVibe: stars,
-  avgQuality: stars,
-  avgService: stars,
-  reviewCount: 5,
-  traitCounts: JSON.stringify({ laptop: 0, outdoor: 0, quiet: 0, ...traits }),
-});
-const PLAIN = { ...reviewed(null), reviewCount: 0 };
-
-const addTown = (server) =>
-  addCafes(
-    server.db,
-    [
-      {
-        name: 'Café Münster',
-        metres: 120,
-        hours: '24/7',
-        ...reviewed(4.6, { laptop: 3, quiet: 4 }),
-      },
-      {
-        name: 'Shut Shop',
-        metres: 250,
-        bearing: 100,
-        hours: 'off',
-        ...reviewed(4.2, { laptop: 5 }),
-      },
-      {
-        name: 'Maybe Desk',
-        metres: 300,
-        bearing: 200,
-        hours: '24/7',
-        ...reviewed(3.1, { laptop: 1 }),
-      },
-      { name: 'Garden Cup', metres: 400, bearing: 290, amenities: ['outdoorSeating'] },
-      {
-        name: 'The Extraordinarily Long-Named Roastery, Bakery and Reading Room',
-        metres: 450,
-        bearing: 150,
-      },
-      { name: 'Out of Town', metres: 3100, bearing: 90 },
-    ].map((cafe) => ({ ...PLAIN, ...cafe })),
-  );
-
-const filter = (page, name) => page.getByRole('checkbox', { name });
-const pin = (page, name) => button(page, new RegExp(`^Pin: ${name}`));
-const rows = (page) => page.getByRole('button').filter({ hasText: /\d k?m\b/ });
-const headline = (page, text) => expect(shown(page, text, { exact: true })).toBeVisible();
-
-/** The list recycles its rows, so their order on screen is not their order in the page. */
-const namesInOrder = (page) =>
-  rows(page).evaluateAll((found) =>
-    found
-      .map((row) => [
-        row.getBoundingClientRect().top,
-        row.innerText.split('\n').find((line) => /^[A-Z]/.test(line)),
-      ])
-      .sort(([a], [b]) => a - b)
-      .map(([, name]) => name),
-  );
-const expectRows = (page, names) => expect.poll(() => namesInOrder(page)).toEqual(names);
-
-async function drag(page, by, from = { x: 60, y: 200 }) {
-  await page.mouse.move(from.x, from.y);
-  await page.mouse.down();
-  await page.mouse.move(from.x + by.x, from.y + by.y, { steps: 6 });
-  await page.mouse.up();
-}
-
-test('pins show rating and open state, and a tap opens the café', async ({ page, server }) => {
-  const [nearest] = await addTown(server);
-  await signIn(page, server);
-  await headline(page, '5 cafés');
-  await expect(button(page, 'Pin: Café Münster, rated 4.6, open')).toBeInViewport();
-  await expect(button(page, 'Pin: Shut Shop, rated 4.2, closed')).toBeInViewport();
-  await expectRows(page, ['Café Münster', 'Shut Shop']);
-  await expect(shown(page, '© OpenStreetMap contributors')).toBeVisible();
-  await checkScreen(page, 'map-pins');
-
-  const box = await pin(page, 'Café Münster').boundingBox();
-  await drag(page, { x: 50, y: 30 }, { x: box.x + 20, y: box.y + 20 });
-  await expect
-    .poll(async () => Math.round((await pin(page, 'Café Münster').boundingBox()).x - box.x))
-    .toBe(50);
-
-  await pin(page, 'Café Münster').click();
-  await expect(page).toHaveURL(new RegExp(nearest.id));
-});
 
 test('filters combine, and thin evidence is listed apart with its reason', async ({
   page,
@@ -199,49 +110,6 @@ test('search this area, look at another city, and recentre', async ({ page, serv
   await expect(pin(page, 'Café Münster')).toBeInViewport();
 });
 
-test('a cluster opens by zooming, and cafés on one spot are listed', async ({ page, server }) => {
-  await addCafes(server.db, [
-    { name: 'Upstairs', metres: 800 },
-    { name: 'Downstairs', metres: 800, hours: '24/7' },
-    { name: 'Over the road', metres: 830 },
-  ]);
-  await signIn(page, server);
-  await button(page, '3 cafés, 1 open').click();
-  await expect(pin(page, 'Over the road')).toBeInViewport();
-  await button(page, '2 cafés, 1 open').click();
-  await expect(page.getByRole('dialog').getByRole('button', { name: /stairs/ })).toHaveCount(2);
-});
-
-test('an empty area offers Add a café, and the same name nearby opens the existing one', async ({
-  page,
-  server,
-}) => {
-  const ann = await signIn(page, server);
-  await headline(page, 'No cafés');
-  await checkScreen(page, 'map-empty');
-  await button(page, 'Add a café').last().click();
-  await button(page, 'Add café').click();
-  await headline(page, 'Name is required');
-
-  await field(page, 'Name').fill('Kaffee Kränzchen');
-  await drag(page, { x: 40, y: 0 }, { x: 80, y: 300 });
-  await checkScreen(page, 'map-add');
-  await button(page, 'Add café').click();
-  const stored = async () => (await ann.get('/shops', BERLIN)).body.items;
-  await expect.poll(stored).toHaveLength(1);
-  const [added] = await stored();
-  expect(added.lng).toBeLessThan(BERLIN.lng);
-  expect(metresBetween(added, BERLIN)).toBeCloseTo(14.5, 0);
-  await expect(page).toHaveURL(new RegExp(added.id));
-
-  await page.goto('/add-cafe');
-  await field(page, 'Name').fill('kaffeekranzchen');
-  await headline(page, 'Kaffee Kränzchen is already on the map here.');
-  await button(page, 'Open that café').click();
-  await expect(page).toHaveURL(new RegExp(added.id));
-  expect(await stored()).toHaveLength(1);
-});
-
 test('offline shows the saved area, and no open state past its next change', async ({
   page,
   context,
@@ -291,52 +159,21 @@ test('a failed read says so, and can be tried again', async ({ page, server }) =
   await headline(page, '5 cafés');
 });
 
-test.describe('with a Mapbox token', () => {
-  test.use({ serverEnv: { MAPBOX_TOKEN: 'pk.test' } });
-
-  test('streets are drawn under the same pins', async ({ page, server }) => {
-    const [nearest] = await addTown(server);
-    const create = { width: 16, height: 16, channels: 3, background: '#E8E2D4' };
-    const tile = await sharp({ create }).png().toBuffer();
-    await page.route(
-      /api\.mapbox\.com.*\/tiles\/512\/\d+\/\d+\/\d+@2x\?access_token=pk\.test$/,
-      (route) =>
-        route.fulfill({
-          body: tile,
-          contentType: 'image/png',
-          headers: { 'access-control-allow-origin': '*' },
-        }),
-    );
-    await signIn(page, server);
-    await expect(shown(page, '© OpenStreetMap contributors')).toHaveCount(0);
-    await expect(page.locator('.maplibregl-marker').getByRole('button')).toHaveCount(5);
-    await checkScreen(page, 'map-streets');
-
-    await button(page, 'Zoom out').click();
-    await button(page, 'Zoom out').click();
-    await button(page, 'Zoom out').click();
-    await button(page, /^\d cafés/).click({ trial: true });
-    await drag(page, { x: -200, y: 0 }, { x: 300, y: 160 });
-    await expect(button(page, 'Search this area')).toBeVisible();
-    await button(page, 'Recentre').click();
-    await pin(page, 'Café Münster').click();
-    await expect(page).toHaveURL(new RegExp(nearest.id));
-  });
-
-  test('an unreachable map leaves the plain ground and the list working', async ({
-    page,
-    server,
-  }) => {
-    await addTown(server);
-    const refused = page.waitForEvent('requestfailed', (request) =>
-      request.url().includes('mapbox'),
-    );
-    await signIn(page, server);
-    await refused;
-    await expect(pin(page, 'Café Münster')).toBeInViewport();
-    await button(page, 'Show list').click();
-    await expect(rows(page)).toHaveCount(5);
-  });
+test('a new search starts at the top of the list', async ({ page, server }) => {
+  await addCafes(
+    server.db,
+    Array.from({ length: 60 }, (_, index) => ({
+      name: `Cafe ${index}`,
+      metres: index * 20,
+      hours: '24/7',
+    })),
+  );
+  await signIn(page, server, { path: '/?view=list' });
+  await rows(page).first().hover();
+  await page.mouse.wheel(0, 2500);
+  await expect(shown(page, 'Cafe 0', { exact: true })).not.toBeInViewport();
+  await filter(page, 'Open now').click();
+  await expect(shown(page, 'Cafe 0', { exact: true })).toBeInViewport();
 });
 
 test('607 of Berlin’s cafés are listed at 52.52, 13.405', async ({ page, server }) => {

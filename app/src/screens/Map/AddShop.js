@@ -18,6 +18,7 @@ import { useMinute } from '../../hooks/useMinute';
 import { useNearbyShops } from '../../hooks/useNearbyShops';
 import { usePosition } from '../../hooks/usePosition';
 import { useSettled } from '../../hooks/useSettled';
+import { useSize } from '../../hooks/useSize';
 import { colors, radius } from '../../theme';
 import { MapButtons } from './MapButtons';
 import { MapCanvas } from './MapCanvas';
@@ -25,15 +26,16 @@ import { useShopMarkers } from './useShopMarkers';
 
 const STREET_ZOOM = 17;
 const MAP_HEIGHT = 300;
+const SIZE_UNTIL_MEASURED = { width: 340, height: MAP_HEIGHT };
 const PIN_HEIGHT = 48;
 const AT_YOUR_FEET_M = 5;
 const resolver = zodResolver(shopInput.pick({ name: true }));
 
 function pinHint(camera, position) {
-  const move = 'Drag the map until the pin is on the café.';
+  const move = 'Drag the map to put the pin on the café.';
   if (!camera || !position) return move;
   const metres = metresBetween(position, camera);
-  return `${move} It is ${metres < AT_YOUR_FEET_M ? 'where you are' : `${distanceText(metres)} from you`} now.`;
+  return `${move} It is ${metres < AT_YOUR_FEET_M ? 'where you are' : `${distanceText(metres)} from you`}.`;
 }
 
 export function AddShop({ navigation, route: { params } }) {
@@ -42,18 +44,29 @@ export function AddShop({ navigation, route: { params } }) {
   const now = useMinute();
   const { position, origin } = usePosition({ precise: true });
 
-  const [size, setSize] = useState({ width: MAP_HEIGHT, height: MAP_HEIGHT });
-  const [moved, setMoved] = useState(() => {
-    const { data: given } = nearbyQuery.safeParse(params);
-    return given && cameraOn(given, STREET_ZOOM);
-  });
-  const camera = useMemo(() => moved ?? (origin && cameraOn(origin, STREET_ZOOM)), [moved, origin]);
+  const [measured, onLayout] = useSize();
+  const size = measured ?? SIZE_UNTIL_MEASURED;
+  const [lookingAt, setLookingAt] = useState(() => nearbyQuery.safeParse(params).data);
+  const [moved, setMoved] = useState(null);
+  const start = lookingAt ?? origin;
+  const camera = useMemo(() => moved ?? (start && cameraOn(start, STREET_ZOOM)), [moved, start]);
+  // Left where it started, the pin is right only for someone who is standing in the café.
+  const isPlaced =
+    Boolean(camera) && (start === position || metresBetween(start ?? camera, camera) > 1);
+  const pinError =
+    form.formState.isSubmitted && !isPlaced && 'Show where the café is: drag the map under the pin';
+
+  function recentre() {
+    setLookingAt(null);
+    setMoved(null);
+  }
 
   const { shops } = useNearbyShops(useSettled(camera));
   const markers = useShopMarkers({ shops, position, camera, size, now });
   const duplicate = camera && findDuplicate({ ...camera, name }, shops);
 
   async function save(values) {
+    if (!duplicate && !isPlaced) return;
     const shop =
       duplicate ?? (await client.create('shops', { ...values, lat: camera.lat, lng: camera.lng }));
     toast(duplicate ? 'This café was already on the map' : 'Café added');
@@ -70,12 +83,12 @@ export function AddShop({ navigation, route: { params } }) {
     >
       <FormText form={form} name="name" label="Name" autoCapitalize="words" autoCorrect={false} />
       {duplicate && <Notice>{duplicate.name} is already on the map here.</Notice>}
-      <Field label="Where is it?" hint={pinHint(camera, position)}>
+      <Field label="Where is it?" hint={pinHint(camera, position)} error={pinError}>
         <MapCanvas
           camera={camera}
           onCameraChange={setMoved}
           size={size}
-          onSize={setSize}
+          onLayout={onLayout}
           markers={markers}
           ringsAround={position}
           style={styles.map}
@@ -87,7 +100,7 @@ export function AddShop({ navigation, route: { params } }) {
             <MapButtons
               camera={camera}
               onCameraChange={setMoved}
-              onRecentre={() => setMoved(null)}
+              onRecentre={recentre}
               located={Boolean(position)}
               mapHeight={size.height}
             />

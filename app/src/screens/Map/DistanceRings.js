@@ -5,15 +5,15 @@ import { metresPerPoint, offsetOf } from '@coffee-guide/domain/shops/mercator';
 import { Text } from '../../components/Text';
 import { colors, radius } from '../../theme';
 import { overlap } from './pinLayout';
+import { MARKER_BOX } from './Pins';
 
 const RING_METRES = [10_000, 5000, 3000, 2000, 1000, 500, 200, 100, 50, 20];
 const SMALLEST_RING = 44;
 const LARGEST_RING = 1600;
 const TINTED_UP_TO = 600;
 const LABEL = { width: 56, height: 16 };
-const LABEL_BEARINGS = [0, 30, -30, 60, -60, 180, 150, -150, 90, -90];
-// A pin with its name.
-const PIN_AND_NAME = { width: 64, height: 56 };
+const LABEL_BEARINGS = [0, 30, -30, 60, -60, 90, -90, 120, -120, 150, -150, 180];
+const BARE_PIN = { width: 56, height: 36 };
 
 /** Wide rings fade, so that the ground is the same pale colour at every zoom. */
 const tintOf = (points) =>
@@ -45,7 +45,10 @@ export function DistanceRings({ centre, camera, size, markers }) {
     return { x: x + size.width / 2, y: y + size.height / 2 };
   }
   const { x, y } = inView(centre);
-  const pins = markers.map((marker) => ({ ...inView(marker), ...PIN_AND_NAME }));
+  const pins = markers.map((marker) => ({
+    ...inView(marker),
+    ...(marker.named ? MARKER_BOX : BARE_PIN),
+  }));
 
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.backdrop]}>

@@ -1,5 +1,5 @@
 import { useCallback, useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { loadStreetMap } from '../../device/map';
 import { useOnline } from '../../hooks/useOnline';
 import { useServerOptions } from '../../hooks/useServerOptions';
@@ -31,19 +31,18 @@ function useStreetMap(token) {
  * Draws `markers` for a `camera`. The plain ground shows at once, and stays unless there is a
  * Mapbox token and its streets arrive. `children` float above.
  */
-export function MapCanvas({ size, onSize, ringsAround, style, children, ...view }) {
+export function MapCanvas({ size, onLayout, ringsAround, style, children, ...view }) {
   const { mapboxToken } = useServerOptions();
   const { StreetMap, ready, ...handlers } = useStreetMap(mapboxToken);
   const hasStreets = ready && Boolean(mapboxToken);
 
-  function measure({ nativeEvent: { layout } }) {
-    // A hidden screen has no size.
-    if (layout.width > 0 && layout.height > 0)
-      onSize({ width: layout.width, height: layout.height });
-  }
-
   return (
-    <View role="region" aria-label="Map of cafés" onLayout={measure} style={[styles.canvas, style]}>
+    <View
+      role="region"
+      aria-label="Map of cafés"
+      onLayout={onLayout}
+      style={[styles.canvas, style]}
+    >
       {view.camera && mapboxToken && StreetMap ? (
         <StreetMap
           token={mapboxToken}
@@ -60,7 +59,8 @@ export function MapCanvas({ size, onSize, ringsAround, style, children, ...view 
 
 const styles = StyleSheet.create({
   canvas: {
-    overflow: 'hidden',
+    // A browser would scroll a `hidden` box to show a focused pin at its edge.
+    overflow: Platform.select({ web: 'clip', default: 'hidden' }),
     borderTopWidth: 1,
     borderColor: colors.line,
     backgroundColor: colors.surface,

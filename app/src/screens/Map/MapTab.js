@@ -1,4 +1,4 @@
-import { useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { metresBetween } from '@coffee-guide/domain/common/geo';
 import { searchShops } from '@coffee-guide/domain/shops/search';
 import { CityPicker } from '../../components/CityPicker';
@@ -60,10 +60,9 @@ export function MapTab({ navigation, route }) {
   const origin = isNearUser ? position : wanted;
   const { shops, centre, fromCache, ...reading } = useNearbyShops(wanted, origin);
 
-  const settledQuery = useDeferredValue(query);
   const found = useMemo(
-    () => searchShops(shops, { query: settledQuery, filters }, now),
-    [shops, settledQuery, filters, now],
+    () => searchShops(shops, { query, filters }, now),
+    [shops, query, filters, now],
   );
 
   const openShop = useCallback(
@@ -90,7 +89,7 @@ export function MapTab({ navigation, route }) {
   }
 
   const empty = emptyAdvice(
-    { hasShops: shops.length > 0, query: settledQuery, filters },
+    { hasShops: shops.length > 0, query, filters },
     { addShop, pickCity: () => setPickingCity(true), clearFilters: () => setFilters(NO_FILTERS) },
   );
   const results = { found, now, empty, onShop: openShop, ...reading };
@@ -132,13 +131,19 @@ export function MapTab({ navigation, route }) {
         hidden={showsList}
         bar={bar}
         centre={centre}
-        origin={origin}
+        ringsAround={centre && metresBetween(origin, centre) > SAME_TOWN_M ? centre : origin}
         position={position}
         onSearchHere={({ lat, lng }) => setVisited({ lat, lng })}
         onRecentre={goBack}
       />
       {showsList && bar}
-      {showsList && <ShopList {...results} onAdd={addShop} />}
+      {showsList && (
+        <ShopList
+          {...results}
+          searchKey={JSON.stringify([query, filters, visited])}
+          onAdd={addShop}
+        />
+      )}
       {pickingCity && <CityPicker onPick={visitCity} onClose={() => setPickingCity(false)} />}
     </Screen>
   );

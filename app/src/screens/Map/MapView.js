@@ -1,11 +1,12 @@
 import { useCallback, useMemo, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { metresBetween } from '@coffee-guide/domain/common/geo';
 import { countOf } from '@coffee-guide/domain/common/text';
 import { cameraOn, isInView, zoomToHold } from '@coffee-guide/domain/shops/mercator';
 import { Button } from '../../components/Button';
 import { List } from '../../components/List';
 import { Sheet } from '../../components/Sheet';
+import { useSize } from '../../hooks/useSize';
 import { radius, space, TOUCH_SIZE } from '../../theme';
 import { FLOATING, MapButtons } from './MapButtons';
 import { MapCanvas } from './MapCanvas';
@@ -19,6 +20,7 @@ const EMPTY_ZOOM = 12.5;
 const EDGE_MARGIN = 36;
 const SEARCH_AGAIN_M = 1000;
 const SAME_BUILDING_M = 4;
+const SIZE_UNTIL_MEASURED = { width: 390, height: 470 };
 const NONE = [];
 
 const inset = ({ width, height }) => ({
@@ -40,7 +42,7 @@ function firstZoom(shops, centre, size) {
 export function MapView({
   found,
   centre,
-  origin,
+  ringsAround,
   position,
   now,
   hidden,
@@ -52,8 +54,8 @@ export function MapView({
   onRecentre,
   ...state
 }) {
-  const { width, height } = useWindowDimensions();
-  const [size, setSize] = useState({ width, height: height / 2 });
+  const [measured, onLayout] = useSize();
+  const size = measured ?? SIZE_UNTIL_MEASURED;
   const [stacked, setStacked] = useState(null);
 
   const shops = useMemo(
@@ -103,9 +105,9 @@ export function MapView({
         camera={camera}
         onCameraChange={onMove}
         size={size}
-        onSize={setSize}
+        onLayout={onLayout}
         markers={hidden ? NONE : markers}
-        ringsAround={origin}
+        ringsAround={ringsAround}
         style={styles.fill}
       >
         {camera && (

@@ -33,7 +33,7 @@ const PinText = (props) => (
   <Text variant="caption" weight="bold" allowFontScaling={false} {...props} />
 );
 
-function Marker({ id, label, onPress, name, children }) {
+function Marker({ id, label, onPress, name, nameAbove, children }) {
   return (
     <View style={styles.box}>
       {onPress ? (
@@ -44,7 +44,7 @@ function Marker({ id, label, onPress, name, children }) {
         children
       )}
       {name ? (
-        <View aria-hidden style={styles.nameLine}>
+        <View aria-hidden style={[styles.nameLine, nameAbove ? styles.above : styles.below]}>
           <PinText weight="medium" numberOfLines={1} style={styles.name}>
             {name}
           </PinText>
@@ -140,10 +140,11 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: 0,
     right: 0,
-    bottom: 2,
     alignItems: 'center',
     pointerEvents: 'none',
   },
+  above: { top: 2 },
+  below: { bottom: 2 },
   name: {
     maxWidth: '100%',
     fontSize: 11,

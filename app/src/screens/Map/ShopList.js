@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useEffect, useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TRAIT_MATCH_REVIEWS } from '@coffee-guide/domain/shops/search';
 import { Button } from '../../components/Button';
@@ -25,7 +25,21 @@ function MightFitHeading() {
   );
 }
 
-export function ShopList({ found: { matches, mightFit }, empty, now, onShop, onAdd, ...list }) {
+/** Goes back to its top when `searchKey` changes, but not when the same search is read again. */
+export function ShopList({
+  found: { matches, mightFit },
+  searchKey,
+  empty,
+  now,
+  onShop,
+  onAdd,
+  ...list
+}) {
+  const scroller = useRef(null);
+  useEffect(() => {
+    scroller.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [searchKey]);
+
   const items = useMemo(
     () => (mightFit.length ? [...matches, MIGHT_FIT, ...mightFit] : matches),
     [matches, mightFit],
@@ -41,6 +55,7 @@ export function ShopList({ found: { matches, mightFit }, empty, now, onShop, onA
   return (
     <List
       {...list}
+      ref={scroller}
       items={items}
       getItemType={typeOf}
       renderRow={(item) =>

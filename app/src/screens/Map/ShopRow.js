@@ -1,4 +1,6 @@
 import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { countOf } from '@coffee-guide/domain/common/text';
 import { distanceText } from '@coffee-guide/domain/shops/distance';
 import { isOpen, openText } from '@coffee-guide/domain/shops/hours';
 import { traitsOf } from '@coffee-guide/domain/shops/search';
@@ -8,7 +10,7 @@ import { TRAIT_LOOKS } from '../../components/shops/traitLooks';
 import { syncLabel } from '../../components/SyncNotice';
 import { Text } from '../../components/Text';
 import { Thumb } from '../../components/Thumb';
-import { colors } from '../../theme';
+import { colors, space } from '../../theme';
 
 const joined = (parts) => parts.filter(Boolean).join(' · ');
 
@@ -16,14 +18,20 @@ function Picture({ rating, open }) {
   const tone = open ? 'onPrimary' : open === false ? 'muted' : 'primary';
   const color = open ? colors.primary : open === false ? colors.line : colors.fill;
   return (
-    <Thumb color={color}>
-      <Icon name={open === false ? 'bedtime' : 'local-cafe'} size={rating ? 18 : 24} tone={tone} />
-      {rating ? (
-        <Text aria-hidden variant="small" weight="bold" tone={tone} allowFontScaling={false}>
-          {rating.toFixed(1)}
-        </Text>
-      ) : null}
-    </Thumb>
+    <View style={styles.picture}>
+      <Thumb color={color}>
+        <Icon
+          name={open === false ? 'bedtime' : 'local-cafe'}
+          size={rating ? 18 : 24}
+          tone={tone}
+        />
+        {rating ? (
+          <Text aria-hidden variant="small" weight="bold" tone={tone} allowFontScaling={false}>
+            {rating.toFixed(1)}
+          </Text>
+        ) : null}
+      </Thumb>
+    </View>
   );
 }
 
@@ -31,7 +39,8 @@ export const ShopRow = memo(function ShopRow({ shop, now, onPress }) {
   const open = isOpen(shop, now);
   const traits = traitsOf(shop).map((trait) => TRAIT_LOOKS[trait]);
   const detail =
-    joined([...traits.map(({ label }) => label), shop.reason]) || shop.address.split(',')[0];
+    joined([...traits.map(({ label }) => label), shop.reason]) ||
+    joined([shop.reviewCount && countOf(shop.reviewCount, 'review'), shop.address.split(',')[0]]);
   return (
     <Row
       title={shop.name}
@@ -57,3 +66,6 @@ export const ShopRow = memo(function ShopRow({ shop, now, onPress }) {
     </Row>
   );
 });
+
+// As tall as three lines of text, so that rows with and without an address are one height.
+const styles = StyleSheet.create({ picture: { paddingVertical: space.xs } });

@@ -6,6 +6,7 @@ import { MARKER_BOX, NAME_HEIGHT, PIN_SIZE } from './Pins';
 const CLUSTER_RADIUS = 44;
 const MOST_IN_A_NAMED_GROUP = 4;
 const WHOLE_WORLD = [-180, -90, 180, 90];
+const NAME_OFFSET = (PIN_SIZE + NAME_HEIGHT) / 2 + 1;
 const AVERAGE_LETTER_WIDTH = 6;
 
 /** Groups the shops that would overlap at a zoom, as `{id, lat, lng, shops, openCount, bestRating}`. */
@@ -24,9 +25,11 @@ export function groupShops(shops, zoom, now) {
     })),
   );
 
-  return index.getClusters(WHOLE_WORLD, level).map((feature) => {
+  const groups = index.getClusters(WHOLE_WORLD, level).map((feature) => {
     const leaves = feature.properties.cluster ? index.getLeaves(feature.id, Infinity) : [feature];
-    const members = leaves.map(({ properties }) => properties.shop);
+    const members = leaves
+      .map(({ properties }) => properties.shop)
+      .sort((a, b) => a.distanceM - b.distanceM);
     const [lng, lat] = feature.geometry.coordinates;
     return {
       id: members[0].id,
@@ -37,34 +40,45 @@ export function groupShops(shops, zoom, now) {
       bestRating: members.reduce((best, { rating }) => Math.max(best, rating ?? 0), 0),
     };
   });
+  return groups.sort((a, b) => a.shops[0].distanceM - b.shops[0].distanceM);
 }
 
 export const overlap = (a, b) =>
   Math.abs(a.x - b.x) < (a.width + b.width) / 2 && Math.abs(a.y - b.y) < (a.height + b.height) / 2;
 
-const shortened = (name) =>
-  name.length > 14 ? `${[...name].slice(0, 12).join('').trim()}…` : name;
+/** A pin has no room for what follows a name in brackets. */
+function nameFor([first, ...others]) {
+  const name = first.name.replace(/(\S)\s+\(.*\)$/, '$1');
+  if (others.length === 0) return name;
+  const short = name.length > 14 ? `${[...name].slice(0, 12).join('').trim()}…` : name;
+  return `${short} +${others.length}`;
+}
 
-/** The groups in or near the view. A small one has a `name` where that covers no pin or other name. */
-export function groupsInView(groups, camera, size, keptClear = []) {
+/**
+ * The groups in or near the view. A small one has a `name`, below it or else `nameAbove`, if that
+ * covers no pin and no nearer café's name.
+ */
+export function groupsInView(groups, camera, size, keptClear) {
   const visible = groups.filter((group) => isInView(group, camera, size, MARKER_BOX.width / 2));
   const pinBox = (place) => ({
     ...offsetOf(place, camera),
-    width: PIN_SIZE + (place.bestRating ? 26 : 4),
-    height: PIN_SIZE + 2,
+    width: PIN_SIZE + (place.bestRating ? 26 : 0),
+    height: PIN_SIZE,
   });
   const taken = [...visible, ...keptClear].map(pinBox);
 
   return visible.map((group, index) => {
-    const { shops } = group;
-    if (shops.length > MOST_IN_A_NAMED_GROUP) return group;
-    const name =
-      shops.length > 1 ? `${shortened(shops[0].name)} +${shops.length - 1}` : shops[0].name;
+    if (group.shops.length > MOST_IN_A_NAMED_GROUP) return group;
+    const name = nameFor(group.shops);
     const { x, y } = taken[index];
     const width = Math.min(MARKER_BOX.width, name.length * AVERAGE_LETTER_WIDTH + 8);
-    const nameBox = { x, y: y + PIN_SIZE / 2 + NAME_HEIGHT / 2 + 2, width, height: NAME_HEIGHT };
-    if (taken.some((box) => overlap(box, nameBox))) return group;
-    taken.push(nameBox);
-    return { ...group, name };
+    // A cluster wears its best rating on top.
+    const sides = group.shops.length > 1 ? [1] : [1, -1];
+    const free = sides
+      .map((side) => ({ x, y: y + side * NAME_OFFSET, width, height: NAME_HEIGHT }))
+      .find((nameBox) => !taken.some((box) => overlap(box, nameBox)));
+    if (!free) return group;
+    taken.push(free);
+    return { ...group, name, nameAbove: free.y < y };
   });
 }

@@ -7,7 +7,11 @@ import { ClusterPin, ShopPin, YouAreHere } from './Pins';
 const STATE_WORDS = { true: 'open', false: 'closed' };
 const spoken = (...parts) => parts.filter(Boolean).join(', ');
 
-function pinFor({ id, shops, name: shownName, openCount, bestRating }, now, { onShop, onCluster }) {
+function pinFor(
+  { id, shops, name: shownName, nameAbove, openCount, bestRating },
+  now,
+  { onShop, onCluster },
+) {
   if (shops.length > 1) {
     const label = spoken(
       countOf(shops.length, 'café'),
@@ -39,6 +43,7 @@ function pinFor({ id, shops, name: shownName, openCount, bestRating }, now, { on
       id={id}
       label={label}
       name={shownName}
+      nameAbove={nameAbove}
       open={open}
       rating={rating}
       doubtful={Boolean(reason)}
@@ -67,6 +72,7 @@ export function useShopMarkers({ shops, position, camera, size, now, onShop, onC
       key: group.id,
       lat: group.lat,
       lng: group.lng,
+      named: Boolean(group.name),
       element: pinFor(group, now, handlers),
     }));
     return [...you, ...pins];

@@ -14,7 +14,7 @@ export function headlineOf({ matches, mightFit }, { loading, error }) {
 }
 
 export function whereText({ isSavedArea, visited, position, homeCity, ownPlace }) {
-  if (isSavedArea) return 'in the area saved on this device';
+  if (isSavedArea) return 'in the saved area';
   if (visited) return `within ${RANGE} of ${visited.name ?? 'this spot'}`;
   return `within ${RANGE} of ${position || !ownPlace ? 'you' : homeCity.split(',')[0]}`;
 }
@@ -26,7 +26,7 @@ export function emptyAdvice({ hasShops, query, filters }, { addShop, pickCity, c
     return {
       icon: 'local-cafe',
       title: 'No cafés here yet',
-      message: 'Nobody has put a café on the map around here. Know one?',
+      message: 'None is on the map here yet. Do you know one?',
       actions: [add, { label: 'Another city', onPress: pickCity }],
     };
   }
