@@ -17,17 +17,17 @@ export const topNotes = (tastings) => mostFrequent(tastings.flatMap(({ notes }) 
  * its own id among the subcategories.
  */
 export function breakdownOf(tastings, categoryId) {
+  const belongs = (id) => categoryOf(id) === categoryId;
   const cups = tastings
-    .map((cup) => ({ ...cup, notes: cup.notes.filter((id) => categoryOf(id) === categoryId) }))
-    .filter(({ notes }) => notes.length)
+    .filter(({ notes }) => notes.some(belongs))
+    .map((cup) => ({ ...cup, notes: cup.notes.filter(belongs) }))
     .sort((a, b) => (a.at < b.at ? 1 : -1));
-  const notes = topNotes(cups);
-  const subcategoryOf = new Map(notes.map(({ id }) => [id, lineageOf(id)[1] ?? id]));
+
   const named = cups.flatMap((cup) => cup.notes);
   return {
     noteCount: named.length,
-    notes,
-    subcategories: mostFrequent(named.map((id) => subcategoryOf.get(id))),
+    notes: mostFrequent(named),
+    subcategories: mostFrequent(named.map((id) => lineageOf(id)[1] ?? id)),
     bags: mostFrequent(cups.map(({ brew }) => brew?.bagId).filter(Boolean)),
     brews: cups.filter(({ brew }) => brew),
     reviews: cups.filter(({ review }) => review),

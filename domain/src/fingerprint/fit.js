@@ -1,8 +1,7 @@
-import { categoryOf, FLAVORS, flavorName, lineageOf } from '../flavor/wheel.js';
+import { categoryOf, flavorName, lineageOf } from '../flavor/wheel.js';
 import { MIN_CUPS, ratingsBy } from './ratings.js';
 import { fingerprintOf, percent } from './weights.js';
 
-const LINEAGES = new Map([...FLAVORS.keys()].map((id) => [id, lineageOf(id)]));
 const NEUTRAL_RATING = 3;
 // This many stars above or below par is as strong as a liking or a dislike gets.
 const STRONG_GAP = 0.75;
@@ -25,7 +24,7 @@ export function palateOf(tastings) {
   const mean = noted.reduce((sum, { rating }) => sum + rating, 0) / noted.length;
   return {
     ...fingerprintOf(noted),
-    ratings: ratingsBy(noted, ({ notes }) => notes.flatMap((id) => LINEAGES.get(id))),
+    ratings: ratingsBy(noted, ({ notes }) => notes.flatMap(lineageOf)),
     // Halfway between neutral and one's own habit: four stars mean less from a generous rater.
     par: (mean + NEUTRAL_RATING) / 2,
   };
@@ -33,7 +32,7 @@ export function palateOf(tastings) {
 
 /** Liking, from −1 to 1, by the narrowest term around the note that has enough rated cups. */
 function judge(noteId, { ratings, weights, par }) {
-  const rated = LINEAGES.get(noteId)
+  const rated = lineageOf(noteId)
     .map((id) => ratings.get(id))
     .findLast((rating) => rating?.cups >= MIN_CUPS);
   if (rated) {

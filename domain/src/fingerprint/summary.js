@@ -1,7 +1,7 @@
 import { percent, ranked } from './weights.js';
 
 /** A category as it reads before "notes". */
-export const CATEGORY_WORDS = {
+const CATEGORY_WORDS = {
   fruity: 'fruity',
   'sour-fermented': 'tangy',
   'green-vegetative': 'herbal',

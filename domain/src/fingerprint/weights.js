@@ -4,14 +4,14 @@ export const MIN_NOTES = 5;
 
 /** Each category's share of the tastings' notes. There are no weights under five notes. */
 export function fingerprintOf(tastings) {
-  const counts = new Map(CATEGORIES.map(({ id }) => [id, 0]));
+  const counts = Object.fromEntries(CATEGORIES.map(({ id }) => [id, 0]));
   let noteCount = 0;
   for (const { notes } of tastings) {
-    for (const category of notes.map(categoryOf)) counts.set(category, counts.get(category) + 1);
+    for (const note of notes) counts[categoryOf(note)] += 1;
     noteCount += notes.length;
   }
   if (noteCount < MIN_NOTES) return { noteCount, weights: null };
-  const shares = [...counts].map(([id, count]) => [id, count / noteCount]);
+  const shares = Object.entries(counts).map(([id, count]) => [id, count / noteCount]);
   return { noteCount, weights: Object.fromEntries(shares) };
 }
 

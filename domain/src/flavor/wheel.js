@@ -19,11 +19,18 @@ export const CATEGORIES = branch(WHEEL_TERMS);
 
 export const FLAVORS = new Map(flatten(CATEGORIES).map((term) => [term.id, term]));
 
-export const categoryOf = (noteId) => noteId.split('/', 1)[0];
+// Looked up, not split each time: a long history asks this of some 20,000 notes.
+const LINEAGES = new Map(
+  [...FLAVORS.keys()].map((id) => [
+    id,
+    id.split('/').map((_, depth, slugs) => slugs.slice(0, depth + 1).join('/')),
+  ]),
+);
 
 /** The ids from the category down to the term itself. */
-export const lineageOf = (noteId) =>
-  noteId.split('/').map((_, depth, slugs) => slugs.slice(0, depth + 1).join('/'));
+export const lineageOf = (noteId) => LINEAGES.get(noteId);
+
+export const categoryOf = (noteId) => lineageOf(noteId)[0];
 
 export const flavorName = (noteId) => FLAVORS.get(noteId).name;
 
