@@ -3,7 +3,7 @@ import { AppState } from 'react-native';
 
 const MINUTE_MS = 60_000;
 
-const thisMinute = () => Date.now() - (Date.now() % MINUTE_MS);
+const thisMinute = () => Math.floor(Date.now() / MINUTE_MS) * MINUTE_MS;
 
 function subscribe(onChange) {
   let timer;
