@@ -28,8 +28,10 @@ test('Acceptance check 12: three users report a review, and it is hidden and in 
   await page.getByRole('radio', { name: 'Spam or advertising' }).click();
   await checkScreen(page, 'report');
   await button(page, 'Send report').click();
+  const reviewCount = async () => (await author.get(`/shops/${cafe.id}`)).body.reviewCount;
+  await expect.poll(reviewCount).toBe(0);
   await expect(button(page, 'Write review')).toBeVisible();
-  await expect(shown(page, RANT)).toHaveCount(0);
+  await expect(page.getByText(RANT)).toHaveCount(0);
 
   await page.evaluate(() => localStorage.clear());
   await signIn(page, server, { email: 'mo@example.com', path: '/profile' });
@@ -43,7 +45,6 @@ test('Acceptance check 12: three users report a review, and it is hidden and in 
 
   await button(page, 'Restore').click();
   await expect(shown(page, 'No open reports')).toBeVisible();
-  const reviewCount = async () => (await author.get(`/shops/${cafe.id}`)).body.reviewCount;
   expect(await reviewCount()).toBe(1);
   await page.getByRole('tab', { name: 'Resolved' }).click();
   await button(page, 'Hide').click();
