@@ -9,6 +9,8 @@ const UNTRANSPILED = [
   '@rnmapbox',
   '@shopify/flash-list',
   'marked',
+  'supercluster',
+  'kdbush',
   'github-slugger',
 ];
 

@@ -1,10 +1,130 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { client } from '../src/client';
+import { STACK, TABS } from '../src/navigation/routes';
 import { PATIENT, renderApp } from './support/renderApp';
+
+jest.mock('expo-location', () => ({
+  ...jest.requireActual('expo-location'),
+  requestForegroundPermissionsAsync: async () => ({ granted: false, status: 'denied' }),
+  getForegroundPermissionsAsync: async () => ({ granted: false, status: 'denied' }),
+}));
+
+jest.mock('expo-audio', () => ({
+  setAudioModeAsync: jest.fn(),
+  createAudioPlayer: () => ({ seekTo: jest.fn(), play: jest.fn() }),
+}));
+jest.mock('expo-notifications', () => ({
+  setNotificationHandler: jest.fn(),
+  getLastNotificationResponse: jest.fn(),
+  cancelAllScheduledNotificationsAsync: async () => {},
+  addNotificationResponseReceivedListener: () => ({ remove() {} }),
+}));
+jest.mock('expo-sensors', () => ({
+  Magnetometer: { isAvailableAsync: async () => true },
+  DeviceMotion: {
+    isAvailableAsync: async () => true,
+    requestPermissionsAsync: async () => ({ granted: true }),
+    setUpdateInterval() {},
+    addListener: () => ({ remove() {} }),
+  },
+}));
+globalThis.WebSocket = class {
+  close() {}
+};
+
+const sample = {};
+const complaints = [];
+
+beforeEach(() => {
+  complaints.length = 0;
+  // Answers from the real server arrive outside act().
+  jest.spyOn(console, 'error').mockImplementation((...words) => {
+    if (!String(words[0]).includes('not wrapped in act')) complaints.push(words.join(' '));
+  });
+});
+
+beforeAll(async () => {
+  const { data: options } = await client.api.get('/auth/options');
+  const headers = { Authorization: `Bearer ${options.demoToken}` };
+  const first = async (path, params, wanted = () => true) =>
+    (await client.api.get(path, { headers, params })).data.items.find(wanted);
+  sample.shop = await first('/shops', { lat: 52.52, lng: 13.405 }, (shop) => shop.reviewCount > 1);
+  sample.review = await first('/reviews', { shopId: sample.shop.id });
+  sample.person = await first('/users', { q: 'Sample Ada' });
+  for (const name of ['recipe', 'bag', 'brew', 'post']) sample[name] = await first(`/${name}s`);
+});
 
 afterAll(() => client.stop());
 
-test('shelf', async () => {
-  renderApp('ShelfTab');
-  expect(await screen.findByText('Finished', {}, PATIENT)).toBeTruthy();
+const atShop = () => ({ shopId: sample.shop.id });
+
+// Each route's params, and text that shows only once the screen has its data.
+const SCREENS = {
+  MapTab: () => [{ view: 'list' }, /Enable location to see nearby shops/],
+  BrewTab: () => [{}, 'Chemex'],
+  ShelfTab: () => [{}, /\d+ brews/],
+  HubTab: () => [{}, sample.post.title],
+  ProfileTab: () => [{}, 'Sample Visitor'],
+  AddShop: () => [{}, 'Name'],
+  ShopDetail: () => [atShop(), sample.shop.name],
+  ReviewEditor: () => [atShop(), 'Vibe'],
+  ShopPhotos: () => [atShop(), /photos/i],
+  OfferingEditor: () => [atShop(), /\/60/],
+  AR: () => [{}, /location|camera/i],
+  Guide: () => [{ methodId: 'v60' }, 'Save as recipe'],
+  RecipeDetail: () => [{ recipeId: sample.recipe.id }, sample.recipe.name],
+  RecipeEditor: () => [{ methodId: 'v60' }, '1:16.7'],
+  BrewSetup: () => [{ methodId: 'v60' }, /Start/],
+  BrewSession: () => [{ sessionId: 'over' }, /timer/i],
+  BrewEditor: () => [{}, /How was|Rating/],
+  BrewDetail: () => [{ brewId: sample.brew.id }, 'Dose'],
+  BrewHistory: () => [{}, /V60/],
+  BagEditor: () => [{ bagId: sample.bag.id }, 'Roast date'],
+  BagDetail: () => [{ bagId: sample.bag.id }, sample.bag.name],
+  Scan: () => [{}, /Add manually/],
+  MyPosts: () => [{}, 'My posts'],
+  Post: () => [{ postId: sample.post.id }, sample.post.title],
+  PostEditor: () => [{}, 'Title'],
+  ExpertApplication: () => [{}, /expert/i],
+  Feed: () => [{}, /Sample (Ada|Bo|Chidi)/],
+  UserProfile: () => [{ userId: sample.person.id }, 'Sample Ada'],
+  Followers: () => [{ list: 'following' }, /Sample \w+/],
+  Report: () => [{ targetType: 'review', targetId: sample.review.id }, /Spam/],
+  Moderation: () => [{}, /Hide|Restore/],
+  Fingerprint: () => [{}, /Fruity/],
+  FlavorCategory: () => [{ categoryId: 'fruity' }, /Berry/],
+  Settings: () => [{}, 'Sign out'],
+  ProfileEditor: () => [{}, 'Berlin'],
+  Credits: () => [{}, /OpenStreetMap/],
+  Unsent: () => [{}, /Everything|Nothing/],
+};
+
+test.each([...TABS, ...STACK].map(({ name }) => name))('%s renders', async (name) => {
+  const [params, text] = SCREENS[name]();
+  renderApp(name, params);
+  await screen.findAllByText(text, {}, PATIENT);
+  expect(screen.queryByText('Something went wrong')).toBeNull();
+  expect(complaints).toEqual([]);
+});
+
+test('a timer starts from a guide', async () => {
+  renderApp('BrewSetup', { methodId: 'v60' });
+  fireEvent.press(await screen.findByRole('button', { name: /^Start/ }, PATIENT));
+  expect(await screen.findByRole('button', { name: 'Pause' }, PATIENT)).toBeTruthy();
+  expect(complaints).toEqual([]);
+});
+
+test('the flavor wheel opens from the brew log', async () => {
+  renderApp('BrewEditor');
+  fireEvent.press(await screen.findByRole('button', { name: 'Open the flavor wheel' }, PATIENT));
+  const layout = { x: 0, y: 0, width: 390, height: 500 };
+  await waitFor(() => {
+    for (const view of screen.root.findAll(
+      ({ type, props }) => type === 'View' && props.onLayout,
+    )) {
+      fireEvent(view, 'layout', { nativeEvent: { layout }, persist() {} });
+    }
+    expect(screen.root.findAllByProps({ content: 'Fruity' })).not.toEqual([]);
+  }, PATIENT);
+  expect(complaints).toEqual([]);
 });

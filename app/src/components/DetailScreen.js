@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { Platform, ScrollView, StyleSheet } from 'react-native';
 import { space } from '../theme';
 import { ActionBar } from './ActionBar';
 import { Screen } from './Screen';
@@ -11,6 +11,8 @@ export function DetailScreen({ footer, children, ...screen }) {
         tabIndex={0}
         contentContainerStyle={styles.content}
         keyboardShouldPersistTaps="handled"
+        keyboardDismissMode={Platform.OS === 'ios' ? 'on-drag' : 'none'}
+        automaticallyAdjustKeyboardInsets
       >
         {children}
       </ScrollView>

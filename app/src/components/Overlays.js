@@ -7,7 +7,8 @@ import { colors, radius, space } from '../theme';
 import { Button } from './Button';
 import { Text } from './Text';
 
-const TOAST_MS = 4000;
+const TOAST_MS = 3000;
+const ABOVE_TABS_AND_FAB = 140;
 
 const useOverlays = create(() => ({ question: null, toast: null }));
 
@@ -60,7 +61,7 @@ function Toast({ shown }) {
     return () => clearTimeout(timer);
   }, [shown]);
   return (
-    <View role="status" style={[styles.toast, { bottom: insets.bottom + 84 }]}>
+    <View role="status" style={[styles.toast, { bottom: insets.bottom + ABOVE_TABS_AND_FAB }]}>
       <Text variant="small" tone="onPrimary">
         {shown.message}
       </Text>

@@ -4,12 +4,24 @@ import { colors, space } from '../theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+// It is scaled to each tab's width, which the native driver can animate.
+const UNDERLINE_WIDTH = 100;
+
 /** `tabs` is a list of `{value, label}`. */
 export function TopTabs({ tabs, value, onChange }) {
   const index = tabs.findIndex((tab) => tab.value === value);
   const [position] = useState(() => new Animated.Value(index));
-  const [barWidth, setBarWidth] = useState(0);
-  const width = barWidth / tabs.length;
+  const [boxes, setBoxes] = useState({});
+  const measured = tabs.map((tab) => boxes[tab.value] ?? { x: 0, width: 0 });
+  const following = (sizeOf) =>
+    position.interpolate({
+      inputRange: tabs.map((tab, place) => place),
+      outputRange: measured.map(sizeOf),
+    });
+  const transform = [
+    { translateX: following(({ x, width }) => x + (width - UNDERLINE_WIDTH) / 2) },
+    { scaleX: following(({ width }) => width / UNDERLINE_WIDTH) },
+  ];
 
   useEffect(() => {
     Animated.timing(position, {
@@ -20,17 +32,16 @@ export function TopTabs({ tabs, value, onChange }) {
   }, [index, position]);
 
   return (
-    <View
-      role="tablist"
-      style={styles.bar}
-      onLayout={(event) => setBarWidth(event.nativeEvent.layout.width)}
-    >
+    <View role="tablist" style={styles.bar}>
       {tabs.map((tab) => (
         <Touchable
           key={tab.value}
           role="tab"
           aria-selected={tab.value === value}
           onPress={() => onChange(tab.value)}
+          onLayout={({ nativeEvent: { layout } }) =>
+            setBoxes((known) => ({ ...known, [tab.value]: layout }))
+          }
           style={styles.tab}
         >
           <Text
@@ -44,23 +55,19 @@ export function TopTabs({ tabs, value, onChange }) {
           </Text>
         </Touchable>
       ))}
-      <Animated.View
-        style={[
-          styles.underline,
-          { width, transform: [{ translateX: Animated.multiply(position, width) }] },
-        ]}
-      />
+      <Animated.View style={[styles.underline, { transform }]} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', borderBottomWidth: 1, borderBottomColor: colors.line },
-  tab: { flex: 1, minHeight: 48, paddingHorizontal: space.xs },
+  tab: { flexGrow: 1, flexShrink: 1, minHeight: 48, paddingHorizontal: space.xs },
   underline: {
     position: 'absolute',
     left: 0,
     bottom: -1,
+    width: UNDERLINE_WIDTH,
     height: 3,
     backgroundColor: colors.primary,
   },

@@ -19,6 +19,7 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('react-native-vision-camera', () => require('./visionCamera'));
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 jest.mock('expo-secure-store', () => {
   const kept = new Map();
