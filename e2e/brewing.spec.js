@@ -40,9 +40,12 @@ test('one bag is dialled in over four brews', async ({ page, server }) => {
   test.slow();
   const ann = await server.signIn('ann@example.com');
   const bag = await addBag(ann);
-  await addRecipe(ann, { bagId: bag.id, grinderSetting: 29 });
+  await addRecipe(ann, { bagId: bag.id });
   await signIn(page, server, { path: '/brew' });
   await button(page, 'Brew Morning cup').click();
+  await button(page, 'Adjust').click();
+  await field(page, 'Grinder setting').fill('29');
+  await checkScreen(page, 'brew-setup-adjust');
 
   const cups = [
     [2, 'Sour', 'from 29 to 24'],
@@ -74,6 +77,17 @@ test('one bag is dialled in over four brews', async ({ page, server }) => {
   await expect(button(page, /^#4/)).toHaveCount(2);
   await button(page, /^#1/).scrollIntoViewIfNeeded();
   await checkScreen(page, 'bag-brews');
+
+  await button(page, 'Brew it another way').click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^Hario V60/ })
+    .click();
+  await expect(shown(page, 'Last time it was just right.')).toBeVisible();
+  await button(page, 'Use it').click();
+  await expect(exactly(page, 'Setting 22')).toBeVisible();
+  await button(page, /^Bag: /).click();
+  await checkScreen(page, 'bag-sheet');
 
   await page.goto('/brew');
   await button(page, 'Brew again').click();

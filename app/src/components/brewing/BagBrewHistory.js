@@ -18,7 +18,7 @@ import { useDialInLog } from './useDialInLog';
 
 const SHOWN = 6;
 
-function BrewThisBag({ bagId, kind }) {
+function BrewThisBag({ bagId, advised }) {
   const navigation = useNavigation();
   const recipes = useCollection('recipes');
   const [choosing, setChoosing] = useState(false);
@@ -29,8 +29,12 @@ function BrewThisBag({ bagId, kind }) {
     navigation.navigate('BrewSetup', recipeId ? { recipeId, bagId } : { methodId, bagId });
   return (
     <>
-      <Button kind={kind} icon="play-arrow" onPress={() => setChoosing(true)}>
-        Brew this coffee
+      <Button
+        kind={advised ? 'tonal' : 'primary'}
+        icon="play-arrow"
+        onPress={() => setChoosing(true)}
+      >
+        {advised ? 'Brew it another way' : 'Brew this coffee'}
       </Button>
       <Button kind="text" onPress={() => navigation.navigate('BrewEditor', { bagId })}>
         Log a brew without the timer
@@ -65,7 +69,7 @@ export function BagBrewHistory({ bagId }) {
               <BrewAgainButton brew={brews.at(-1)} advice={advice} />
             </CoachCard>
           )}
-          <BrewThisBag bagId={bagId} kind={advice ? 'tonal' : 'primary'} />
+          <BrewThisBag bagId={bagId} advised={advice != null} />
         </Section>
       )}
       {best && (

@@ -28,6 +28,8 @@ const PLAIN_FIXES = {
   strong: 'Use a little more water',
 };
 
+const FINER_MOVES = "Log your grinder's own setting to try the grinds between two levels.";
+
 const STRENGTH_TECHNIQUE = {
   weak: 'Grind a little finer, to get more from the same coffee',
   strong: 'Top up the cup with a splash of water',
@@ -105,7 +107,9 @@ function changeAdvice(change, { taste }, method, units) {
         `${then} ${TASTE_WORDS[bound.taste].label.toLowerCase()}, so the best cup lies in between.`;
   return {
     headline,
-    reason: [CAUSES[taste], spent, lesson ?? why].filter(Boolean).join(' '),
+    reason: [CAUSES[taste], spent, lesson ?? why, usedUp.includes('grindLevel') && FINER_MOVES]
+      .filter(Boolean)
+      .join(' '),
     move: { name: fieldName(field, method), from: text(change.from), to: text(change.to) },
     changes: { [field]: change.to },
   };

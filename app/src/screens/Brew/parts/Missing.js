@@ -21,7 +21,7 @@ export function Missing({ what }) {
         <EmptyState
           icon="search-off"
           title={`This ${what} is not here`}
-          message="It may have been deleted."
+          message="It may have been deleted, or the link may be wrong."
           actions={actions}
         />
       )}

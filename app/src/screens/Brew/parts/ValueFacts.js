@@ -33,7 +33,9 @@ export function ValueFacts({ row, timeSec = row.timeSec, omit = [], columns }) {
           value: ratioOf(row) && ratioLabel(row),
           note: iceG ? `${ratioLabel({ ...row, waterG: row.waterG + iceG })} with ice` : null,
         },
-        isHeated(row.methodId) ? { ...fact('tempC'), label: 'Temp' } : {},
+        isHeated(row.methodId)
+          ? { ...fact('tempC'), label: columns === 2 ? 'Temperature' : 'Temp' }
+          : {},
         { label: 'Grind', ...grind },
         fact('timeSec', timeSec),
         fact('steepSec'),
