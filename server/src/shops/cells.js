@@ -12,7 +12,7 @@ const columnOf = (lng) => Math.floor((lng + 180) * CELLS_PER_DEGREE);
 export const cellOf = ({ lat, lng }) => rowOf(lat) * CELLS_PER_ROW + columnOf(lng);
 
 /** The `[first, last]` runs of cells that cover a circle. */
-function cellRuns(centre, radiusM) {
+export function cellRuns(centre, radiusM) {
   const { south, north, lngRanges } = boundsAround(centre, radiusM);
   const runs = [];
   for (let row = rowOf(south); row <= rowOf(north); row++) {
@@ -31,9 +31,19 @@ export function cellsAround(centre, radiusM) {
   return cells;
 }
 
-/** A `where` for the rows whose `cell` a circle touches. */
-export const inCellsAround = (centre, radiusM) => (eb) =>
-  eb.or(cellRuns(centre, radiusM).map(([first, last]) => eb.between('cell', first, last)));
+/** For each list of runs, the `{cell, version}` of its cells that have ever held a shop. */
+export async function readVersions(db, runLists) {
+  const inAnyRun = (eb) => eb.or(runLists.flat().map((run) => eb.between('cell', ...run)));
+  const rows = await db
+    .selectFrom('shopCells')
+    .selectAll()
+    .where(inAnyRun)
+    .orderBy('cell')
+    .execute();
+  return runLists.map((runs) =>
+    rows.filter(({ cell }) => runs.some(([first, last]) => cell >= first && cell <= last)),
+  );
+}
 
 /** Runs a query for each slice of a long list, and joins the results. */
 export async function inSlices(values, query) {

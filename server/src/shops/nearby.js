@@ -2,12 +2,15 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import { metresBetween } from '@coffee-guide/domain/common/geo';
 import { nextChangeAmong } from '@coffee-guide/domain/shops/hours';
 import { LRUCache } from 'lru-cache';
-import { inCellsAround, inSlices } from './cells.js';
+import { batched } from '../db/batch.js';
+import { cellRuns, inSlices, readVersions } from './cells.js';
 import { presentShop } from './store.js';
 
 const CACHE_BYTES = 256 * 1024 * 1024;
 const BYTES_PER_CELL = 1024;
 const LONGEST_TURN_MS = 10;
+// The widest circle is 76 runs of cells, and SQLite takes 1,000 terms in a condition.
+const QUERIES_PER_BATCH = 12;
 const DAY_MS = 86_400_000;
 const HEAD = Buffer.from('{"items":[');
 
@@ -48,6 +51,7 @@ export function openNearby(db) {
     sizeCalculation: ({ json, places }) => json.length + places.byteLength + BYTES_PER_CELL,
   });
   const loading = new Map();
+  const versionsIn = batched((runLists) => readVersions(db, runLists), QUERIES_PER_BATCH);
 
   async function load(cells, now) {
     const shopsIn = new Map(cells.map(({ cell }) => [cell, []]));
@@ -90,12 +94,7 @@ export function openNearby(db) {
 
   /** The body of `GET /shops` at `now`, in ms. */
   return async function shopsAround(centre, radiusM, now) {
-    const cells = await db
-      .selectFrom('shopCells')
-      .selectAll()
-      .where(inCellsAround(centre, radiusM))
-      .orderBy('cell')
-      .execute();
+    const cells = await versionsIn(cellRuns(centre, radiusM));
 
     const packs = cells.map(({ cell, version }) => {
       const packed = cache.get(cell);

@@ -1,6 +1,6 @@
 import { DUPLICATE_RADIUS_M, findDuplicate } from '@coffee-guide/domain/shops/shop';
 import { lock } from '../db/lock.js';
-import { cellOf, cellsAround, claimCells, inCellsAround, inSlices } from './cells.js';
+import { cellOf, cellsAround, claimCells, inSlices } from './cells.js';
 import { openStateOf } from './openingHours.js';
 
 const byIdOrAlias = (db, id) =>
@@ -50,8 +50,9 @@ export const addShop = (db, shop) =>
     const known = await findShop(trx, shop.id);
     if (known) return known;
 
-    await claimCells(trx, cellsAround(shop, DUPLICATE_RADIUS_M));
-    const around = trx.selectFrom('shops').where(inCellsAround(shop, DUPLICATE_RADIUS_M));
+    const cells = cellsAround(shop, DUPLICATE_RADIUS_M);
+    await claimCells(trx, cells);
+    const around = trx.selectFrom('shops').where('cell', 'in', cells);
     const original = findDuplicate(shop, await around.selectAll().execute());
     if (original) {
       await trx.insertInto('shopAliases').values({ id: shop.id, shopId: original.id }).execute();
