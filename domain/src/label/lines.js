@@ -1,5 +1,5 @@
 import { keyOf } from '../vocabulary/terms.js';
-import { lineAbove, lineBelow, shareInside } from './geometry.js';
+import { lineAbove, lineBelow, offsetFrom, shareInside } from './geometry.js';
 import { likeness } from './lexicon.js';
 import { isKnown, tokensOf } from './tokens.js';
 
@@ -49,7 +49,17 @@ function lineOf(reading) {
 }
 
 function isSameLine(line, other) {
-  if (Math.max(shareInside(line, other), shareInside(other, line)) < 0.5) return false;
+  const overlap = Math.max(shareInside(line, other), shareInside(other, line));
+  if (overlap < 0.5) return false;
+  // Seen at a slant, the boxes of neighbouring lines run into each other.
+  const isStacked =
+    Math.abs(offsetFrom(line, other).down) > 0.7 * Math.min(line.height, other.height);
+  if (
+    isStacked &&
+    Math.min(line.confidence, other.confidence) > 0.87 &&
+    likeness(line.key, other.key) < 0.4
+  )
+    return false;
   // A logo's loose box often covers the small print under it.
   const [small, large] = [line, other].sort((a, b) => a.height - b.height);
   const isSmallPrint =
@@ -89,10 +99,12 @@ function spreadProse(lines) {
     for (const line of order) {
       const neighbour = neighbourOf(line, lines, 0.7);
       const isWordy = wordCountOf(line.text) >= 5 || /^\p{Ll}.*\.$/u.test(line.text);
+      const isHeading =
+        line.text.includes(':') || line.tokens.some(({ caption }) => caption === 'roastDate');
       if (
         neighbour?.isProse &&
         isWordy &&
-        !line.text.includes(':') &&
+        !isHeading &&
         Math.abs(Math.log(line.size / neighbour.size)) < 0.2
       ) {
         line.isProse = true;

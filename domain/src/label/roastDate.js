@@ -65,7 +65,8 @@ function captionFor(line, index, lines) {
     (token) => (end += token.gap.length + token.text.length) <= index + 1,
   );
   const own = dateCaptionOf(before) ?? dateCaptionOf(line.heading?.tokens ?? []);
-  if (own) return own;
+  // A date in a sentence is about something else unless the sentence says so.
+  if (own || line.isProse) return own ?? 'otherDate';
   const cost = (other) =>
     gapBetween(line, other) + 3 * Math.abs(other.y - line.y) * (other.y > line.y ? 1.5 : 1);
   const [nearest] = lines

@@ -57,8 +57,9 @@ function canBeTitle(line) {
     return false;
   if (/\p{Script=Han}/u.test(text) && (confidence < 0.9 || line.key.length < 3)) return false;
   if (tokens.some((token) => token.madeIn) || /^(.)\1+$/.test(line.key)) return false;
-  const isMeasure = /\d ?(m|masl|g|gr|kg|oz)\b|\d{5}|\d[./-]\d+[./-]\d/i.test(text);
-  if (isMeasure && !tokens.some(isOwnWord)) return false;
+  const isMeasure = /\d ?(m|masl|g|gr|kg|oz)\b|\d[./-]\d+[./-]\d/i.test(text);
+  const isLicenceNumber = /\d{6}/.test(text);
+  if (isLicenceNumber || (isMeasure && !tokens.some(isOwnWord))) return false;
   return (
     !tokens.every(isGeneric) ||
     (tokens.some((token) => token.style) && !tokens.some(isTrade)) ||

@@ -3,7 +3,7 @@ import sharp from 'sharp';
 
 /** The recogniser's form of sharp's raw pixels. */
 export const pictureOf = ({ data, info }) =>
-  new Image(info.width, info.height, info.channels, data);
+  new Image(info.width, info.height, info.channels, new Uint8Array(data));
 
 /** The picture turned clockwise by `angle` radians, and where a box of the old one now lies. */
 export async function turnPicture(picture, angle) {

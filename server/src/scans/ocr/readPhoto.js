@@ -1,29 +1,12 @@
-import { cornersOf, shareInside, turnBetween } from '@coffee-guide/domain/label/geometry';
+import { cornersOf, turnBetween } from '@coffee-guide/domain/label/geometry';
 import { pictureOf, turnPicture } from './picture.js';
+import { isLegible, isTall, readBoxes } from './readBoxes.js';
 
 // The longer side, in pixels, at which each look searches for lines.
-const SIDES = { survey: 960, zoom: 1344, logo: 416, vertical: 768 };
+const SIDES = { survey: 896, zoom: 1248, logo: 416, vertical: 640 };
 const MAX_ZOOM = 3;
 const LOGO_HEIGHT_SHARE = 0.035;
-const MAX_LINES_PER_LOOK = 80;
 const WORTH_TURNING = 0.12;
-
-const [UNREADABLE, LEGIBLE, CERTAIN] = [0.55, 0.8, 0.975];
-
-// Labels favour narrow type, which reads better widened. A padded box keeps a clipped initial.
-const FIRST_TRY = { stretch: 1.35, pad: 0.15 };
-const FURTHER_TRIES = [
-  { stretch: 1, pad: 0.6 },
-  { stretch: 1.9, pad: 0 },
-];
-
-const isLegible = ({ text, confidence }) => confidence > LEGIBLE && /[\p{L}\d]{3}/u.test(text);
-const isTall = (box) => box.height > 1.3 * box.width;
-const turnBox = (box, quarters) => ({
-  ...box,
-  ...(quarters % 2 !== 0 && { width: box.height, height: box.width }),
-  angle: box.angle + (quarters * Math.PI) / 2,
-});
 
 /** The direction in which most of the text runs. */
 function tiltOf(readings) {
@@ -55,41 +38,6 @@ function textAreaOf(readings, picture) {
   return { x, y, width, height };
 }
 
-/** Reads boxes into `readings`, skipping what is already certain and stopping at the deadline. */
-async function readBoxes({ models, picture, readings, deadline }, boxes, { isThorough }) {
-  const read = async (box, { stretch, pad }) => {
-    const padded = { ...box, width: box.width + pad * box.height };
-    const reading = { ...box, ...(await models.readLine(picture, padded, stretch)) };
-    if (reading.confidence > UNREADABLE) readings.push(reading);
-    return reading;
-  };
-  const isSettled = (box) =>
-    readings.some(
-      (known) => known.confidence > CERTAIN && known.text.length > 2 && isSameLine(known, box),
-    );
-  const largestFirst = boxes.toSorted((a, b) => b.width * b.height - a.width * a.height);
-  for (const box of largestFirst.slice(0, MAX_LINES_PER_LOOK)) {
-    if (performance.now() > deadline) return;
-    if (isSettled(box)) continue;
-    let best = await read(isTall(box) ? turnBox(box, -1) : box, FIRST_TRY);
-    if (best.confidence < (isTall(box) ? CERTAIN : LEGIBLE) && best.width > 1.5 * best.height) {
-      const reversed = await read(turnBox(best, 2), FIRST_TRY);
-      if (reversed.confidence > best.confidence) best = reversed;
-    }
-    if (!isThorough || best.confidence < UNREADABLE || best.text.length > 45) continue;
-    for (const attempt of FURTHER_TRIES) {
-      if (best.confidence > CERTAIN) break;
-      const again = await read(best, attempt);
-      if (again.confidence > best.confidence) best = again;
-    }
-  }
-}
-
-function isSameLine(known, box) {
-  const length = Math.max(box.width, box.height);
-  return shareInside(known, box) > 0.6 && Math.abs(known.width - length) < 0.6 * known.height;
-}
-
 /**
  * Every reading of every line in a photo, as `{text, confidence, x, y, width, height, angle}`, with
  * the photo turned so that most text is level. Readings of the same line overlap. After a first
@@ -100,7 +48,7 @@ export async function readPhoto(models, pixels, budgetMs) {
   const deadline = performance.now() + budgetMs;
   // The survey may overrun, as nothing is read without it.
   const scan = { models, picture: pictureOf(pixels), readings: [], deadline: deadline + budgetMs };
-  await readBoxes(scan, await models.findLines(scan.picture, SIDES.survey), { isThorough: false });
+  await readBoxes(scan, await models.findLines(scan.picture, SIDES.survey), { isSurvey: true });
   scan.deadline = deadline;
 
   const tilt = tiltOf(scan.readings);
@@ -139,7 +87,7 @@ export async function readPhoto(models, pixels, budgetMs) {
   ];
   for (const look of looks) {
     if (performance.now() > deadline) break;
-    await readBoxes(scan, await look(), { isThorough: true });
+    await readBoxes(scan, await look(), { isSurvey: false });
   }
   return scan.readings;
 }
