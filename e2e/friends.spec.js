@@ -62,9 +62,11 @@ test('with no socket the feed refreshes by hand, and catches up when the socket 
   server,
 }) => {
   let blocked = true;
-  await page.routeWebSocket(/\/api\/socket$/, (socket) =>
-    blocked ? socket.close() : socket.connectToServer(),
-  );
+  let tries = 0;
+  await page.routeWebSocket(/\/api\/socket$/, (socket) => {
+    tries += 1;
+    return blocked ? socket.close() : socket.connectToServer();
+  });
   const bo = await server.signIn('bo@example.com', { privacy: 'public' });
   await (await server.signIn()).put(`/follows/${bo.user.id}`);
   await signIn(page, server, { path: '/friends' });
@@ -74,6 +76,7 @@ test('with no socket the feed refreshes by hand, and catches up when the socket 
   await button(page, 'Refresh feed').click();
   await expect(shown(page, 'First cup')).toBeVisible();
   await addBrew(bo, { notes: 'Second cup' });
+  await expect.poll(() => tries).toBeGreaterThan(0);
   blocked = false;
   await expect(shown(page, 'Second cup')).toBeVisible({ timeout: 40_000 });
 });

@@ -5,7 +5,8 @@ const SILENCE_MS = SOCKET.heartbeatMs * 2 + 5000;
 
 /**
  * Keeps a socket to the server open and passes on its messages. `{type: 'missed'}` follows each
- * reconnection, and `{type: 'account'}` a refused token, which an ordinary request then confirms.
+ * connection, the first too, since a screen may have read before it. `{type: 'account'}` follows a
+ * refused token, which an ordinary request then confirms.
  */
 export function openRealtime({
   baseURL,
@@ -17,7 +18,6 @@ export function openRealtime({
   let socket = null;
   let timer;
   let failures = 0;
-  let dropped = false;
 
   function after(ms, next) {
     timers.clearTimeout(timer);
@@ -34,7 +34,6 @@ export function openRealtime({
 
   function retry() {
     hangUp();
-    dropped = true;
     // Spread out, so that a restarted server does not get every app at once.
     after(backoffMs(++failures) * (0.5 + Math.random() / 2), connect);
   }
@@ -44,7 +43,7 @@ export function openRealtime({
     const message = JSON.parse(data);
     if (message.type === 'ready') {
       failures = 0;
-      if (dropped) onMessage({ type: 'missed' });
+      onMessage({ type: 'missed' });
     } else if (message.type !== 'heartbeat') onMessage(message);
   }
 

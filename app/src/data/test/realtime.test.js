@@ -40,8 +40,8 @@ test('the token goes in the first message and not in the URL', (t) => {
   socket.onopen();
   assert.equal(socket.url, 'wss://coffee.example/api/socket');
   assert.deepEqual(socket.sent, [{ type: 'auth', token: 'token 1' }]);
-  for (const type of ['heartbeat', 'follows']) socket.hear({ type });
-  assert.deepEqual(messages, ['follows']);
+  for (const type of ['ready', 'heartbeat', 'follows']) socket.hear({ type });
+  assert.deepEqual(messages, ['missed', 'follows']);
 });
 
 test('it reconnects ever more slowly, and from the start again after a success', (t) => {
