@@ -6,7 +6,8 @@ import { batched } from '../db/batch.js';
 import { cellRuns, inSlices, readVersions } from './cells.js';
 import { presentShop } from './store.js';
 
-const CACHE_BYTES = 256 * 1024 * 1024;
+// 600,000 shops take about 270 MB. Only the cells that people ask for are held.
+const CACHE_BYTES = 384 * 1024 * 1024;
 const BYTES_PER_CELL = 1024;
 const LONGEST_TURN_MS = 10;
 // The widest circle is 76 runs of cells, and SQLite takes 1,000 terms in a condition.
