@@ -5,7 +5,7 @@ import { TRAITS } from './schema.js';
 import { ratingOf } from './shop.js';
 
 export const TRAIT_MATCH_REVIEWS = 3;
-export const GOOD_RATING = 4;
+const GOOD_RATING = 4;
 
 export const TRAIT_LABELS = { laptop: 'Laptop-friendly', outdoor: 'Outdoor', quiet: 'Quiet' };
 export const FILTER_LABELS = { open: 'Open now', rated: `Rating ≥${GOOD_RATING}`, ...TRAIT_LABELS };

@@ -10,7 +10,7 @@ export const DUPLICATE_RADIUS_M = 30;
 /** What the open map says that a café has. */
 export const AMENITIES = ['outdoorSeating', 'wifi'];
 
-export const NO_TRAIT_COUNTS = Object.fromEntries(TRAITS.map((trait) => [trait, 0]));
+const NO_TRAIT_COUNTS = Object.fromEntries(TRAITS.map((trait) => [trait, 0]));
 
 const average = z.number().nullable().describe('Null until the first review');
 
