@@ -4,6 +4,7 @@ import { setReviewStatus } from '../server/src/reviews/write.js';
 import { addCafes } from '../server/test/support/shops.js';
 import { addOffering, cupPicture, ownReview, rate, reviewsOn } from './reviewSteps.js';
 import { button, checkScreen, expect, field, shown, signIn, test } from './support/index.js';
+import { whenKeptForOffline } from './support/offline.js';
 
 const STARS = { vibe: 4, quality: 4, service: 4 };
 const CAFE = {
@@ -156,60 +157,64 @@ test('an offering is added, held to 60 characters, and removed', async ({ page, 
   await expect(shown(page, 'Gesha')).toBeHidden();
 });
 
-test('offline, a café seen only in the list takes a review and an offering at once', async ({
-  page,
-  context,
-  server,
-}) => {
-  const [cafe] = await addCafes(server.db, [CAFE]);
-  const ann = await signIn(page, server, { path: '/?view=list' });
-  await expect(button(page, /^Corner Cup/)).toBeVisible();
-  await page.waitForLoadState('networkidle');
-  await context.setOffline(true);
+test.describe('offline', () => {
+  test.use({ serviceWorkers: 'allow' });
 
-  await button(page, /^Corner Cup/).click();
-  await button(page, 'Write review').click();
-  await rate(page, [5, 4, 3]);
-  await button(page, 'Save').click();
-  await button(page, 'Add offering').click();
-  await field(page, 'What are they serving?').fill('Gesha');
-  await button(page, 'Save').click();
-  await expect(ownReview(page)).toContainText('Vibe 5');
-  await expect(button(page, 'Remove Gesha')).toBeVisible();
-  await checkScreen(page, 'shop-offline');
-  expect(await reviewsOn(ann, cafe)).toEqual([]);
+  test('a café seen only in the list takes a review and an offering at once', async ({
+    page,
+    context,
+    server,
+  }) => {
+    const [cafe] = await addCafes(server.db, [CAFE]);
+    const ann = await signIn(page, server, { path: '/?view=list' });
+    await expect(button(page, /^Corner Cup/)).toBeVisible();
+    await whenKeptForOffline(page);
+    await context.setOffline(true);
 
-  await context.setOffline(false);
-  await expect.poll(() => reviewsOn(ann, cafe)).toHaveLength(1);
-  await expect(shown(page, 'Not sent yet')).toBeHidden();
-  await expect(button(page, 'Remove Gesha')).toHaveCount(1);
-});
+    await button(page, /^Corner Cup/).click();
+    await button(page, 'Write review').click();
+    await rate(page, [5, 4, 3]);
+    await button(page, 'Save').click();
+    await button(page, 'Add offering').click();
+    await field(page, 'What are they serving?').fill('Gesha');
+    await button(page, 'Save').click();
+    await expect(ownReview(page)).toContainText('Vibe 5');
+    await expect(button(page, 'Remove Gesha')).toBeVisible();
+    await checkScreen(page, 'shop-offline');
+    expect(await reviewsOn(ann, cafe)).toEqual([]);
 
-test('a café added offline is reviewed, and turns out to be one that exists', async ({
-  page,
-  context,
-  server,
-}) => {
-  const ann = await signIn(page, server, { path: '/add-cafe?lat=52.52&lng=13.405' });
-  await expect(field(page, /name/i)).toBeVisible();
-  await page.waitForLoadState('networkidle');
-  await context.setOffline(true);
-  const [cafe] = await addCafes(server.db, [{ name: 'Café Neu' }]);
-  await review(server, cafe, 'Bob', { text: 'Here first.' });
+    await context.setOffline(false);
+    await expect.poll(() => reviewsOn(ann, cafe)).toHaveLength(1);
+    await expect(shown(page, 'Not sent yet')).toBeHidden();
+    await expect(button(page, 'Remove Gesha')).toHaveCount(1);
+  });
 
-  await field(page, /name/i).fill('cafe neu');
-  await button(page, /^(Save|Add)/).click();
-  await button(page, 'Write review').click();
-  await rate(page, [5, 5, 5]);
-  await button(page, 'Save').click();
-  await expect(shown(page, '1 review', { exact: true })).toBeVisible();
-  await checkScreen(page, 'shop-unsent');
+  test('a café added offline is reviewed, and turns out to be one that exists', async ({
+    page,
+    context,
+    server,
+  }) => {
+    const ann = await signIn(page, server, { path: '/add-cafe?lat=52.52&lng=13.405' });
+    await expect(field(page, /name/i)).toBeVisible();
+    await whenKeptForOffline(page);
+    await context.setOffline(true);
+    const [cafe] = await addCafes(server.db, [{ name: 'Café Neu' }]);
+    await review(server, cafe, 'Bob', { text: 'Here first.' });
 
-  await context.setOffline(false);
-  await expect(shown(page, '2 reviews', { exact: true })).toBeVisible();
-  await expect(ownReview(page)).toContainText('Vibe 5');
-  await expect(shown(page, 'Here first.')).toBeVisible();
-  expect(await reviewsOn(ann, cafe)).toHaveLength(2);
+    await field(page, /name/i).fill('cafe neu');
+    await button(page, /^(Save|Add)/).click();
+    await button(page, 'Write review').click();
+    await rate(page, [5, 5, 5]);
+    await button(page, 'Save').click();
+    await expect(shown(page, '1 review', { exact: true })).toBeVisible();
+    await checkScreen(page, 'shop-unsent');
+
+    await context.setOffline(false);
+    await expect(shown(page, '2 reviews', { exact: true })).toBeVisible();
+    await expect(ownReview(page)).toContainText('Vibe 5');
+    await expect(shown(page, 'Here first.')).toBeVisible();
+    expect(await reviewsOn(ann, cafe)).toHaveLength(2);
+  });
 });
 
 test('Report asks what is wrong, and leads to that review’s or offering’s form', async ({
@@ -239,7 +244,6 @@ test('a review that was hidden meanwhile says so to its author', async ({ page, 
   const { id } = (await ann.put(`/reviews/by-shop/${cafe.id}`, STARS)).body;
   await signIn(page, server, { path: '/?view=list' });
   await expect(button(page, /^Corner Cup/)).toBeVisible();
-  await page.waitForLoadState('networkidle');
   await server.db.transaction().execute((trx) => setReviewStatus(trx, id, 'hidden'));
   await button(page, /^Corner Cup/).click();
   await expect(shown(page, 'only you can see it')).toBeVisible();
