@@ -88,7 +88,10 @@ test('two browser tabs lose nothing, and send each write once', async ({
   await expect(button(other, 'Log a brew')).toBeVisible();
 
   await cutOffApi(context);
-  for (const [index, tab] of [page, other, page, other].entries()) await logBrew(tab, index + 1);
+  for (const [index, tab] of [page, other, page, other].entries()) {
+    await tab.bringToFront();
+    await logBrew(tab, index + 1);
+  }
   for (const tab of [page, other]) await expect(shown(tab, 'All 4 brews')).toBeVisible();
 
   const sent = [];

@@ -12,15 +12,16 @@ const rowKey = (aliases, { collection, rowId }) =>
 
 /**
  * The first entry that may be sent: nothing before it is for the same row or creates one that it
- * names. A delete does not wait for the row's earlier writes, as it makes them moot.
+ * names. A delete makes the row's earlier writes moot, so it goes in their place.
  */
 function nextToSend({ outbox, aliases }, wanted) {
+  const deletes = outbox.filter(({ action, state }) => action === 'remove' && state !== 'refused');
+  const deletedAt = new Map(deletes.map((entry) => [rowKey(aliases, entry), entry.order]));
   const [busy, uncreated] = [new Set(), new Set()];
   return outbox.find((entry) => {
     const row = rowKey(aliases, entry);
-    const held =
-      (busy.has(row) && entry.action !== 'remove') ||
-      linksOf(entry).some(([to, id]) => uncreated.has(`${to}/${id}`));
+    if (entry.order < deletedAt.get(row)) return false;
+    const held = busy.has(row) || linksOf(entry).some(([to, id]) => uncreated.has(`${to}/${id}`));
     busy.add(row);
     if (entry.action === 'create') uncreated.add(row);
     return !held && wanted(entry);

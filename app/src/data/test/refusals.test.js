@@ -78,7 +78,7 @@ describe('Any other 4xx', () => {
     assert.equal((await onServer(ann, '/brews'))[0].bagId, null);
   });
 
-  test('a delete is not held up by a refused edit before it', async () => {
+  test('a delete is not held up by an edit before it that would be refused', async () => {
     const { ann, phone, client } = await annWithPhone();
     const { id } = await client.create('recipes', RECIPE);
     await phone.idle();
@@ -86,7 +86,7 @@ describe('Any other 4xx', () => {
     await client.update('recipes', id, { doseG: 18 });
     await client.remove('recipes', id);
     await phone.idle();
-    phone.failNext(refusal);
+    phone.failNext(refusal, ({ method }) => method === 'patch');
     await phone.setOnline(true);
     assert.deepEqual([await onServer(ann, '/recipes'), client.unsent()], [[], []]);
   });

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { addCafes } from '@coffee-guide/server/test/support/shops';
 import { MAX_ATTEMPTS } from '../sender.js';
-import { FAULTS, toBags } from './device.js';
+import { FAULTS, isWrite, toBags } from './device.js';
 import { jpeg, onServer, RECIPE, STARS, startWorld, statesOf } from './support.js';
 
 const { server, annWithPhone, phoneOf } = await startWorld();
@@ -47,6 +47,24 @@ describe('Reply lost, write sent again', () => {
     await phone.passTime();
     assert.deepEqual(await onServer(ann, '/reviews/mine'), []);
     assert.deepEqual([client.rows('reviews'), client.unsent()], [[], []]);
+  });
+
+  test('a review that was deleted before it was sent is never published', async () => {
+    const { phone, client } = await annWithPhone();
+    const [cafe] = await addCafes(server.db, [{ name: 'Sample Bar' }]);
+    await phone.setOnline(false);
+    await client.create('reviews', { shopId: cafe.id, ...STARS });
+    await client.remove('reviews', cafe.id);
+    await phone.idle();
+    phone.requests = [];
+    phone.failNext(FAULTS.replyLost);
+    await phone.setOnline(true);
+    await phone.passTime();
+    assert.deepEqual(
+      phone.requests.filter(isWrite).map(({ method }) => method),
+      ['delete', 'delete'],
+    );
+    assert.deepEqual(client.unsent(), []);
   });
 
   test('a repeated edit does not undo a later one from another device', async () => {
