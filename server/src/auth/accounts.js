@@ -7,8 +7,15 @@ const toAccount = (row) =>
 
 const selectUsers = (db) => db.selectFrom('users').selectAll();
 
-export const findAccount = async (db, id) =>
-  toAccount(await selectUsers(db).where('id', '=', id).executeTakeFirst());
+/** The account of each id, or undefined in its place. */
+export async function findAccounts(db, ids) {
+  const rows = await selectUsers(db)
+    .where('id', 'in', [...new Set(ids)])
+    .execute();
+  return ids.map((id) => toAccount(rows.find((row) => row.id === id)));
+}
+
+export const findAccount = async (db, id) => (await findAccounts(db, [id]))[0];
 
 export async function findOrCreateAccount(app, verifiedEmail, id = randomUUID()) {
   const email = emailAddress.parse(verifiedEmail);

@@ -1,14 +1,16 @@
 import { errors, jwtVerify, SignJWT } from 'jose';
 import { LRUCache } from 'lru-cache';
 import { SESSION_LIFETIME_MS, SESSION_RENEWAL_AGE_MS } from '@coffee-guide/domain/limits';
+import { batched } from '../db/batch.js';
 import { forbidden, Refusal } from '../http/refusals.js';
-import { findAccount, findOrCreateAccount } from './accounts.js';
+import { findAccounts, findOrCreateAccount } from './accounts.js';
 import { keptSecret } from './secrets.js';
 
 const ALGORITHM = 'HS256';
 
 export async function openSessions(app) {
   const secret = await keptSecret(app.db, 'sessions');
+  const readAccount = batched((ids) => findAccounts(app.db, ids), 50);
   const verifiedClaims = new LRUCache({ max: 10_000 });
 
   async function claimsOf(token) {
@@ -46,7 +48,7 @@ export async function openSessions(app) {
     /** `{user, renewalDue}`, or null. The user and their role come from the database. */
     async read(token) {
       const claims = await claimsOf(token);
-      const user = claims && (await findAccount(app.db, claims.sub));
+      const user = claims && (await readAccount(claims.sub));
       if (!user) return null;
       const aged = app.now() - claims.iat * 1000 > SESSION_RENEWAL_AGE_MS;
       return { user, renewalDue: 'exp' in claims && (aged || claims.role !== user.role) };
