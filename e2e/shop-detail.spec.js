@@ -194,15 +194,15 @@ test.describe('offline', () => {
     context,
     server,
   }) => {
-    const ann = await signIn(page, server, { path: '/add-cafe?lat=52.52&lng=13.405' });
-    await expect(field(page, /name/i)).toBeVisible();
+    const ann = await signIn(page, server, { path: '/add-cafe' });
+    await expect(shown(page, 'It is where you are')).toBeVisible();
     await whenKeptForOffline(page);
     await context.setOffline(true);
     const [cafe] = await addCafes(server.db, [{ name: 'Café Neu' }]);
     await review(server, cafe, 'Bob', { text: 'Here first.' });
 
-    await field(page, /name/i).fill('cafe neu');
-    await button(page, /^(Save|Add)/).click();
+    await field(page, 'Name').fill('cafe neu');
+    await button(page, 'Add café').click();
     await button(page, 'Write review').click();
     await rate(page, [5, 5, 5]);
     await button(page, 'Save').click();

@@ -1,8 +1,11 @@
+import { render, screen } from '@testing-library/react-native';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import { getHeadingAsync } from 'expo-location';
 import { DeviceMotion, Magnetometer } from 'expo-sensors';
-import { Linking, Platform, Share } from 'react-native';
+import { Linking, Platform, Share, Text } from 'react-native';
+import { getAnimatedStyle } from 'react-native-reanimated';
+import { ArCards } from '../src/components/motion/ArCards';
 import { watchCompass } from '../src/device/compass';
 import { openInMaps } from '../src/device/mapsApp';
 import { choosePhotos, snapPhoto } from '../src/device/photoPicker';
@@ -77,6 +80,21 @@ describe('compass', () => {
     await settle();
     expect(DeviceMotion.addListener).not.toHaveBeenCalled();
   });
+});
+
+test('an AR card stands off centre by its turn from the heading, also across north', () => {
+  const cards = [{ shop: { id: 'one', name: 'Corner Cup' }, bearing: 5, row: 0 }];
+  const layout = { cardWidth: 176, rowHeight: 100, pointsPerDegree: 6 };
+  render(
+    <ArCards
+      {...layout}
+      cards={cards}
+      heading={355}
+      renderCard={({ shop }) => <Text>{shop.name}</Text>}
+    />,
+  );
+  expect(screen.getByText('Corner Cup')).toBeTruthy();
+  expect(getAnimatedStyle(screen.root).transform).toEqual([{ translateX: 60 }]);
 });
 
 describe('photos', () => {

@@ -1,7 +1,7 @@
 import { CUPPING_CATEGORIES, withCuppingTotal } from '../flavor/schema.js';
 import { RATED_ASPECTS, TRAITS } from '../shops/schema.js';
 
-export const TOP_NOTE_COUNT = 8;
+const TOP_NOTE_COUNT = 8;
 
 /**
  * Running sums over a shop's visible reviews, so that neither a write nor a read has to go through
