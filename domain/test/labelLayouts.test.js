@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { readRows } from './support/label.js';
 
-// Every roaster and coffee here is made up.
+// These labels are made up.
 const LAYOUTS = {
   'a stacked logo over a named blend': [
     [
