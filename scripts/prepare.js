@@ -2,7 +2,7 @@
 // package needs the built web app. npm also runs it after an install inside a checkout, which does
 // not: `npm start` builds when it has to.
 import { existsSync, realpathSync } from 'node:fs';
-import { ensureInstalled } from './lib/install.js';
+import { ensureInstalled, noteInstalled } from './lib/install.js';
 import { inProject } from './lib/project.js';
 
 const { env } = process;
@@ -21,4 +21,7 @@ if (packing || realpathSync(env.npm_config_local_prefix) !== realpathSync(inProj
     await ensureInstalled();
   }
   await import('./build-web.js');
+} else if (existsSync(inProject('node_modules/subset-font'))) {
+  // That is a development dependency, so the install was a whole one.
+  await noteInstalled();
 }
