@@ -6,6 +6,8 @@ export const MAX_PHOTO_BYTES = 12 * 1024 * 1024;
 export const MAX_PHOTO_PIXELS = 52_000_000;
 export const PHOTO_EDGE_PX = 1280;
 export const THUMBNAIL_EDGE_PX = 320;
+/** How long the server keeps a photo that no bag or review names. */
+export const UNNAMED_PHOTO_LIFETIME_MS = 30 * DAY_MS;
 
 export const DEFAULT_RADIUS_M = 3000;
 export const MAX_RADIUS_M = 50_000;

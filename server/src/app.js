@@ -7,7 +7,7 @@ import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod
 import { MAX_BODY_BYTES, MAX_PHOTO_BYTES } from '@coffee-guide/domain/limits';
 import { appointModerators } from './auth/accounts.js';
 import { openSessions, requireSessions } from './auth/sessions.js';
-import { openDatabase } from './db/open.js';
+import { openDatabaseToServe } from './db/open.js';
 import { openEvents } from './events.js';
 import { handleError } from './http/errors.js';
 import { addSecurityHeaders } from './http/headers.js';
@@ -69,7 +69,7 @@ export async function buildApp(config, options = {}) {
   app.setErrorHandler(handleError);
   closeWhenAnswered(app);
 
-  const db = await openDatabase(config, app.log);
+  const db = await openDatabaseToServe(config, app.log);
   const events = await openEvents({ db, config, log: app.log });
   app.addHook('onClose', async () => {
     await events.close();

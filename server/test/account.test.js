@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { readdir } from 'node:fs/promises';
 import path from 'node:path';
 import { test } from 'node:test';
+import AdmZip from 'adm-zip';
 import { currentSchema, isPostgres } from '../src/db/open.js';
 import { startServer } from './support/index.js';
 import { smallPhoto } from './support/photo.js';
@@ -76,6 +77,18 @@ test("an export holds all of one's content and none of anyone else's", async (t)
   assert.deepEqual([body.following.length, body.followers.length], [1, 1]);
   assert.equal((await ann.get(body.photos[0].path.replace('/api', ''))).status, 200);
   assert.doesNotMatch(JSON.stringify(body), /bobsword|bob@/);
+});
+
+test("the archive holds the export and one's own photos as files", async (t) => {
+  const { ann } = await twoAccounts(t);
+  const zip = new AdmZip((await ann.get('/me/archive')).body);
+  const { bags } = JSON.parse(zip.readAsText('coffee-guide.json'));
+  const photo = `photos/${bags[0].photoKey}.jpg`;
+  assert.deepEqual(
+    zip.getEntries().map(({ entryName }) => entryName),
+    ['coffee-guide.json', photo],
+  );
+  assert.deepEqual(zip.readFile(photo), (await ann.get(`/media/${bags[0].photoKey}`)).body);
 });
 
 test('deleting an account leaves no row or file of it, and the averages follow', async (t) => {

@@ -181,3 +181,10 @@ test('pages give every row once, also when their times are equal', async () => {
   assert.deepEqual(seen.sort(), made.map(({ id }) => id).sort());
   assert.equal((await ann.get('/brews', { cursor: 'nonsense' })).status, 400);
 });
+
+test('a time whose year would not sort as text is refused', async (t) => {
+  const client = await (await startServer({ t })).signIn();
+  const brew = { rating: 4, brewedAt: '0000-01-01T00:00:00+14:00' };
+  const { status, body } = await client.put(`/brews/${randomUUID()}`, brew);
+  assert.deepEqual([status, Object.keys(body.fields ?? {})], [400, ['brewedAt']]);
+});

@@ -113,6 +113,12 @@ test('the demo has a lasting token, cafés wherever one looks, and leaves the da
   assert.deepEqual(again, shops);
   assert.ok(shops.some(({ reviewCount }) => reviewCount > 0));
   for (const { name } of shops) assert.match(name, /sample/i);
+  for (const list of ['/follows/followers', '/follows/requests', '/experts/applications']) {
+    assert.notDeepEqual(await visitor.all(list), [], list);
+  }
+  for (const status of ['open', 'resolved']) {
+    assert.notDeepEqual(await visitor.all('/reports', { status }), [], status);
+  }
   assert.equal(existsSync(site.env.DATA_DIR), false);
 });
 

@@ -3,8 +3,10 @@ import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import http from 'node:http';
 import net from 'node:net';
-import { pipeline } from 'node:stream';
 import { test } from 'node:test';
+import { sql } from 'kysely';
+import { lockCollections } from '../src/collections/store.js';
+import { connect } from '../src/db/open.js';
 import { openSocket } from './support/community.js';
 import { deployment, eventually, NEEDS_POSTGRES } from './support/processes.js';
 
@@ -88,24 +90,41 @@ test('SIGTERM finishes an open request, then exits cleanly', async (t) => {
 async function cableTo(t, databaseUrl) {
   const url = new URL(databaseUrl);
   const target = { host: url.hostname, port: url.port || 5432 };
-  const sockets = [];
+  const links = [];
+  const cutAll = () =>
+    links.splice(0).forEach(({ socket, far }) => [socket, far].map((end) => end.destroy()));
   let pulled = false;
+  let silent = false;
   const relay = net.createServer((socket) => {
     if (pulled) return socket.destroy();
-    sockets.push(socket);
-    pipeline(socket, net.connect(target), socket, () => socket.destroy());
+    if (silent) return socket.on('error', () => socket.destroy()).resume();
+    const far = net.connect(target);
+    links.push({ socket, far });
+    socket.pipe(far).pipe(socket);
+    for (const end of [socket, far]) end.on('error', () => end.destroy());
   });
   await once(relay.listen(0, '127.0.0.1'), 'listening');
   url.host = `127.0.0.1:${relay.address().port}`;
-  t.after(() => relay.close());
+  t.after(() => {
+    cutAll();
+    relay.close();
+  });
   return {
     url: url.href,
     pull() {
       pulled = true;
-      for (const socket of sockets.splice(0)) socket.destroy();
+      cutAll();
+    },
+    /** Nothing passes any more, and neither end is told. */
+    goSilent() {
+      silent = true;
+      for (const { socket, far } of links) {
+        socket.unpipe(far);
+        far.unpipe(socket);
+      }
     },
     plugIn() {
-      pulled = false;
+      [pulled, silent] = [false, false];
     },
   };
 }
@@ -134,3 +153,35 @@ test('a lost PostgreSQL connection gives 503, and then recovers', NEEDS_POSTGRES
   }
   assert.equal(await server.stop(), 0);
 });
+
+test(
+  'a silent PostgreSQL gives 503, and what was cut off holds no lock',
+  NEEDS_POSTGRES,
+  async (t) => {
+    const site = await deployment(t);
+    const cable = await cableTo(t, site.env.DATABASE_URL);
+    const server = await site.start({ DATABASE_URL: cable.url });
+    const ann = await server.signIn();
+
+    // The write waits for Ann's lock, and gets it once its server can no longer be heard.
+    const db = await connect({ databaseUrl: site.env.DATABASE_URL });
+    const { write } = await db.transaction().execute(async (trx) => {
+      await lockCollections(trx, ann.user.id);
+      const write = putBrew(ann);
+      const waiting = sql`select from pg_locks where pg_backend_pid() = any(pg_blocking_pids(pid))`;
+      await eventually(async () => (await waiting.execute(trx)).rows.length > 0);
+      cable.goSilent();
+      return { write };
+    });
+    await db.destroy();
+    const answers = await Promise.all([write, server.anonymous.get('/health')]);
+    assert.deepEqual(
+      answers.map(({ status }) => status),
+      [503, 503],
+    );
+
+    cable.plugIn();
+    await eventually(async () => (await putBrew(ann)).status === 200);
+    assert.equal((await ann.all('/brews')).length, 1);
+  },
+);

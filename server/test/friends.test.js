@@ -191,3 +191,24 @@ test('brews saved at the same moment are all in the tally', async (t) => {
   await Promise.all(Array.from({ length: 24 }, () => addBrew(ann)));
   assert.equal((await itemsOf(ann, '/top-brewers'))[0].brewCount, 24);
 });
+
+test('an account that has chosen no name yet can follow, be followed and be ranked', async (t) => {
+  const server = await startServer({ t });
+  async function nameless(email) {
+    const { token, user } = await server.app.sessions.open(email);
+    return { ...server.withToken(token), user };
+  }
+  const [ann, bo] = [await nameless('ann@example.com'), await nameless('bo@example.com')];
+  await ann.patch('/me', { privacy: 'public', homeLat: 52.52, homeLng: 13.405 });
+  for (let count = 0; count < 20; count++) await addBrew(ann);
+  assert.equal((await bo.put(`/follows/${ann.user.id}`)).status, 200);
+
+  const lists = [
+    await ann.get(`/users/${ann.user.id}/activity`),
+    await ann.get('/follows/followers'),
+    await bo.get('/feed'),
+    await bo.get('/top-brewers', { lat: 52.52, lng: 13.405 }),
+  ];
+  for (const { body } of lists) assert.equal(body.items?.[0]?.displayName, 'A member');
+  assert.deepEqual((await bo.get('/users', { q: 'member' })).body.items, []);
+});

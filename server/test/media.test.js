@@ -1,10 +1,13 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
+import { readdir } from 'node:fs/promises';
+import path from 'node:path';
 import { after, test } from 'node:test';
 import sharp from 'sharp';
 import { MAX_PHOTO_BYTES } from '@coffee-guide/domain/limits';
+import { sweepPhotos } from '../src/media/sweep.js';
 import { setReviewStatus } from '../src/reviews/write.js';
-import { startServer } from './support/index.js';
+import { DAY, startServer } from './support/index.js';
 import { smallPhoto } from './support/photo.js';
 import { addCafes } from './support/shops.js';
 
@@ -121,4 +124,38 @@ test("naming someone else's key in one's own bag or review opens nothing", async
   await bob.put(`/bags/${randomUUID()}`, { name: 'Guji', photoKey: key });
   await bob.put(`/reviews/by-shop/${cafe.id}`, { ...STARS, photoKeys: [key] });
   assert.equal(await canSee(bob, key), false);
+});
+
+test('a photo goes a month after the last of its owner’s rows stopped naming it', async (t) => {
+  const { app, db, clock, signIn } = await startServer({ t });
+  const [eve, fay] = [await signIn('eve@example.com'), await signIn('fay@example.com')];
+  const [cafe] = await addCafes(db, [{ name: 'Bica' }]);
+  const keys = {};
+  for (const name of ['onBag', 'onHidden', 'late', 'dropped', 'borrowed']) {
+    keys[name] = (await upload(eve, small)).body.key;
+  }
+  const putBag = (client, photoKey) =>
+    client.put(`/bags/${randomUUID()}`, { name: 'Guji', photoKey });
+  const putReview = (...photoKeys) =>
+    eve.put(`/reviews/by-shop/${cafe.id}`, { ...STARS, photoKeys });
+  async function keptAfter(days) {
+    clock.advance(days * DAY);
+    await sweepPhotos(app);
+    const files = await readdir(path.join(app.config.dataDir, 'photos', eve.user.id));
+    const kept = Object.keys(keys).filter((name) => files.includes(`${keys[name]}.full.jpg`));
+    const rows = await db.selectFrom('media').select('key').execute();
+    assert.deepEqual([rows.length, files.length], [kept.length, 2 * kept.length]);
+    return kept;
+  }
+  await putBag(eve, keys.onBag);
+  await putBag(fay, keys.borrowed);
+  const { body: review } = await putReview(keys.onHidden, keys.dropped);
+  await db.transaction().execute((trx) => setReviewStatus(trx, review.id, 'hidden'));
+
+  await keptAfter(0);
+  assert.deepEqual(await keptAfter(29), Object.keys(keys));
+  await putBag(eve, keys.late);
+  await putReview(keys.onHidden);
+  assert.deepEqual(await keptAfter(2), ['onBag', 'onHidden', 'late', 'dropped']);
+  assert.deepEqual(await keptAfter(31), ['onBag', 'onHidden', 'late']);
 });

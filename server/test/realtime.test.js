@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import { test } from 'node:test';
 import WebSocket from 'ws';
-import { MAX_SOCKET_MESSAGE_BYTES, SESSION_LIFETIME_MS } from '@coffee-guide/domain/limits';
+import { MAX_SOCKET_MESSAGE_BYTES, RATES, SESSION_LIFETIME_MS } from '@coffee-guide/domain/limits';
 import { CLOSE_CODES, SOCKET } from '@coffee-guide/domain/social/socket';
 import { addBrew, addReview, openSocket, report, signInAll } from './support/community.js';
 import { freshPostgres, TEST_DATABASE_URL } from './support/database.js';
@@ -118,3 +118,23 @@ test(
     assert.deepEqual(await socket.next(), { type: 'feed-removed', kind: 'review', id });
   },
 );
+
+test('a socket that sends no token in time is closed, and one that does stays', async (t) => {
+  const { server, connect } = await listening(t);
+  const ann = await server.signIn();
+  t.mock.timers.enable({ apis: ['setTimeout'] });
+  const [silent, signedIn] = [await connect(), await connect(ann)];
+  t.mock.timers.tick(SOCKET.signInWithinMs);
+  t.mock.timers.reset();
+  assert.equal(await silent.closed, CLOSE_CODES.brokeProtocol);
+  await ann.patch('/me', { displayName: 'Annie' });
+  assert.deepEqual(await signedIn.next(), { type: 'account' });
+});
+
+test('past the rate of new sockets, the upgrade gets a 429', async (t) => {
+  const factor = 0.01;
+  const { connect, origin } = await listening(t, { RATE_LIMIT_FACTOR: String(factor) });
+  for (let count = 0; count < RATES.sockets.max * factor; count++) await connect();
+  const [error] = await once(new WebSocket(`${origin.replace('http', 'ws')}/api/socket`), 'error');
+  assert.match(error.message, /429/);
+});

@@ -47,7 +47,7 @@ export function createAccount(userId, { api, storage, files, tabs, timers, newId
   const parts = { userId, store, disk, view, request, exclusively, files, newId, now, onError };
   const outbox = createOutbox(parts);
   const confirmed = createConfirmedRows(parts);
-  const photos = createPhotos(parts);
+  const photos = createPhotos({ ...parts, outbox });
   const local = createLocalValues({ ...parts, field: 'local' });
   const aliases = createLocalValues({ ...parts, field: 'aliases' });
   const cache = createReadCache(parts);
@@ -89,10 +89,14 @@ export function createAccount(userId, { api, storage, files, tabs, timers, newId
     store.setState(({ settling }) => ({ settling: settling.filter((e) => !settled.includes(e)) }));
   }
 
+  const hasWaitingUpload = () => outbox.entries().some((e) => isUpload(e) && e.state === 'waiting');
+
   async function sendAndPull({ stuckToo }) {
     const stale = new Set();
-    const onSent = ({ collection }) =>
+    function onSent({ collection }) {
       COLLECTIONS[collection].refreshes.forEach((path) => stale.add(path));
+      if (hasWaitingUpload()) uploads.wake();
+    }
     try {
       const result = await sendAll({
         inLane: (entry) => !isUpload(entry),
@@ -113,8 +117,7 @@ export function createAccount(userId, { api, storage, files, tabs, timers, newId
 
   async function upload({ stuckToo }) {
     const result = await sendAll({ inLane: isUpload, stuckToo, onSent: () => {} });
-    const hasWaiting = () => outbox.entries().some((e) => isUpload(e) && e.state === 'waiting');
-    if (result.done) await photos.keepShelf(hasWaiting);
+    if (result.done) await photos.keepShelf(hasWaitingUpload);
     return result;
   }
 

@@ -16,6 +16,7 @@ export function createPhotos({
   disk,
   store,
   view,
+  outbox,
   files,
   request,
   exclusively,
@@ -54,7 +55,6 @@ export function createPhotos({
   return {
     missingFromShelf,
     load: index.load,
-    isKept,
     keysInUse,
     keptName,
     uriOf: (name) => files.uri(fileOf(name)),
@@ -70,6 +70,12 @@ export function createPhotos({
       await note(key, now());
       return key;
     },
+
+    /** New outbox entries for those of the photos that are here and not yet queued. */
+    uploadsOf: (keys) =>
+      keys
+        .filter((key) => isKept(key) && !outbox.entries().some(({ rowId }) => rowId === key))
+        .map((rowId) => outbox.entryFor({ collection: 'photos', rowId, action: 'create' })),
 
     /** A multipart body with `fields` and then the photo, fetched first if it was taken elsewhere. */
     async formData(key, fields = {}) {

@@ -1,4 +1,5 @@
-import { COLLECTIONS, keyOf, linksOf } from './collections.js';
+import { UNNAMED_PHOTO_LIFETIME_MS } from '@coffee-guide/domain/limits';
+import { COLLECTIONS, keyOf, linksOf, photoKeysOf } from './collections.js';
 import { errorMessage, fieldErrors, isGone, isRefusal, statusOf } from './errors.js';
 import { realId } from './view.js';
 
@@ -35,7 +36,7 @@ const isAlreadyDeleted = ({ action }, error) =>
 /** Sends the outbox. Any step may be cut off and repeated. */
 export function createSender(parts) {
   const { api, store, request, outbox, confirmed, photos, aliases, exclusively } = parts;
-  const { reload, pullOne, isClosed, onError } = parts;
+  const { reload, pullOne, isClosed, now, onError } = parts;
 
   async function requestFor({ id, collection, rowId, action, body }) {
     const { url, method = 'put', replaces } = COLLECTIONS[collection];
@@ -66,6 +67,10 @@ export function createSender(parts) {
       const known = confirmed.rowsOf(collection).get(id);
       await confirmed.confirm(collection, id, row && { ...known, ...row }, etags);
     }
+    // Its photos may have arrived so long before it that the server has given up on them.
+    const late = now() - entry.order > UNNAMED_PHOTO_LIFETIME_MS / 2;
+    const uploads = late ? photos.uploadsOf(photoKeysOf(entry.body)) : [];
+    if (uploads.length > 0) await outbox.put(uploads);
     const sameRow = (each) => rowKey(aliases.values(), each) === rowKey(aliases.values(), entry);
     const moot = outbox
       .entries()

@@ -25,12 +25,6 @@ export function createWrites({ store, view, outbox, photos, newId, now }) {
     if (fields) throw new PlainError(Object.values(fields)[0], { fields });
   }
 
-  const uploadsFor = (body, before) =>
-    photoKeysOf(body)
-      .filter((key) => photos.isKept(key) && !photoKeysOf(before).includes(key))
-      .filter((key) => entriesOf('photos', key).length === 0)
-      .map((rowId) => outbox.entryFor({ collection: 'photos', rowId, action: 'create' }));
-
   async function dropUnusedUploads(keys) {
     if (keys.length === 0) return;
     const used = photos.keysInUse();
@@ -51,7 +45,8 @@ export function createWrites({ store, view, outbox, photos, newId, now }) {
     }
     // Overwriting them all at once leaves no older value to be sent after a crash here.
     const entries = refused ? earlier.map(({ id, order }) => ({ ...entry, id, order })) : [entry];
-    await outbox.put([...entries, ...uploadsFor(body, before)]);
+    const newKeys = photoKeysOf(body).filter((key) => !photoKeysOf(before).includes(key));
+    await outbox.put([...entries, ...photos.uploadsOf(newKeys)]);
     if (entries.length > 1) await outbox.drop(entries.slice(1));
     await dropUnusedUploads(photoKeysOf(before));
     return rowOf(collection, rowId);

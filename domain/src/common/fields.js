@@ -29,7 +29,8 @@ export const day = z.iso.date('Use a real date, as YYYY-MM-DD');
 /** Stored in UTC with milliseconds, so that instants sort as text. */
 export const instant = z.iso
   .datetime({ offset: true, error: 'Use an ISO 8601 time', abort: true })
-  .overwrite((value) => new Date(value).toISOString());
+  .overwrite((value) => new Date(value).toISOString())
+  .refine((value) => !value.startsWith('-'), 'That time is before the year 0');
 
 /** The device chooses a photo's key, so a row can name a photo that is still uploading. */
 export const photoKey = uuid;

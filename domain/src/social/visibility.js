@@ -6,3 +6,6 @@ export const canSeeActivity = (viewerId, owner, followStatus) =>
   viewerId === owner.id || owner.privacy === 'public' || followStatus === 'accepted';
 
 export const statusOfNewFollow = (owner) => (owner.privacy === 'public' ? 'accepted' : 'pending');
+
+/** What others call an account that has chosen no name. */
+export const NAMELESS = 'A member';

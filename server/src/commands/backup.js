@@ -7,6 +7,7 @@ import { copyRows } from '../db/copy.js';
 import { connect, migrate } from '../db/open.js';
 import { requireSqliteFile, sqliteFile } from '../db/sqlite.js';
 import { PHOTO_SIZES, photoFile } from '../media/files.js';
+import { inSlices } from '../shops/cells.js';
 
 // No migration runs here: a backup made just before an upgrade must leave the data as it is.
 async function withDatabase(config, work) {
@@ -53,8 +54,14 @@ async function copyPhotos(fromDir, toDir) {
       }
     }
   }
-  return { copied: photos.length - missing.size, missing: missing.size };
+  return { copied: photos.length - missing.size, missing: [...missing] };
 }
+
+/** A photo that the running server removed during the copy is not missing. */
+const stillListed = (config, keys) =>
+  withDatabase(config, (db) =>
+    inSlices(keys, (slice) => db.selectFrom('media').select('key').where('key', 'in', slice)),
+  );
 
 /** Writes a complete DATA_DIR, from either database. The folder appears only once it is whole. */
 export async function backup(config, folder) {
@@ -72,8 +79,9 @@ export async function backup(config, folder) {
     const { copied, missing } = await copyPhotos(config.dataDir, partial);
     await rename(partial, target);
     console.log(`Backed up the database and ${countOf(copied, 'photo')} to ${target}`);
-    if (missing > 0) {
-      throw new Error(`${config.dataDir} lacks ${countOf(missing, 'photo')}. Check DATA_DIR.`);
+    const lost = await stillListed(config, missing);
+    if (lost.length > 0) {
+      throw new Error(`${config.dataDir} lacks ${countOf(lost.length, 'photo')}. Check DATA_DIR.`);
     }
   } finally {
     await rm(partial, { recursive: true, force: true });

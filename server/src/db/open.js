@@ -3,6 +3,8 @@ import path from 'node:path';
 import { Kysely, Migrator, PostgresAdapter, sql } from 'kysely';
 
 const MIGRATIONS = new URL('migrations/', import.meta.url);
+// Under the app's own 15 s, so that it gets a 503 and not a timeout.
+const SILENCE_LIMIT_MS = 10_000;
 
 export const isPostgres = (db) => db.getExecutor().adapter instanceof PostgresAdapter;
 
@@ -53,4 +55,12 @@ export async function openDatabase(config, log) {
     });
   }
   return db;
+}
+
+/** For serving requests. A migration or a command may keep PostgreSQL busy for long; these may not. */
+export async function openDatabaseToServe(config, log) {
+  const migrated = await openDatabase(config, log);
+  if (!isPostgres(migrated)) return migrated;
+  await migrated.destroy();
+  return connect({ ...config, silenceLimitMs: SILENCE_LIMIT_MS }, log);
 }

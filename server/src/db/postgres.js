@@ -1,4 +1,4 @@
-import { PostgresDialect } from 'kysely';
+import { CompiledQuery, PostgresDialect } from 'kysely';
 import pg from 'pg';
 
 const CONNECT_TIMEOUT_MS = 5000;
@@ -18,12 +18,30 @@ const connectionOptions = (connectionString) => ({
 
 export const postgresClient = (databaseUrl) => new pg.Client(connectionOptions(databaseUrl));
 
-export function postgresDialect({ databaseUrl }, log) {
+/**
+ * TCP takes a quarter of an hour to give up on a peer that has vanished. Here both ends give up
+ * sooner: this one drops the connection, and PostgreSQL ends its transaction and frees its locks.
+ * pg's own `query_timeout` would put the dead connection back in the pool.
+ */
+function giveUpOnSilence(pool, limitMs) {
+  const silence = () =>
+    Object.assign(new Error('PostgreSQL did not answer'), { code: 'ETIMEDOUT' });
+  pool.on('connect', ({ connection: { stream } }) =>
+    stream.on('timeout', () => stream.destroy(silence())),
+  );
+  pool.on('acquire', (client) => client.connection.stream.setTimeout(limitMs));
+  pool.on('release', (_, client) => client.connection.stream.setTimeout(0));
+  const setting = CompiledQuery.raw(`set idle_in_transaction_session_timeout = ${limitMs}`);
+  return (connection) => connection.executeQuery(setting);
+}
+
+export function postgresDialect({ databaseUrl, silenceLimitMs }, log) {
   const pool = new pg.Pool(connectionOptions(databaseUrl));
   // An unheard 'error' would end the process. The pool replaces the connection by itself.
   const reportLoss = (error) => log.warn(`Lost a database connection: ${error.message}`);
   pool.on('error', reportLoss);
   pool.on('acquire', (client) => client.on('error', reportLoss));
   pool.on('release', (_, client) => client.off('error', reportLoss));
-  return new PostgresDialect({ pool });
+  const onCreateConnection = silenceLimitMs && giveUpOnSilence(pool, silenceLimitMs);
+  return new PostgresDialect({ pool, onCreateConnection });
 }

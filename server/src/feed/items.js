@@ -1,3 +1,5 @@
+import { shownName } from '../follows/visibility.js';
+
 const reviewDetails = (db) =>
   db
     .selectFrom('reviews')
@@ -34,7 +36,7 @@ export async function loadItems(db, entries) {
     if (ids.length === 0) continue;
     const rows = await details(db)
       .innerJoin('users', 'users.id', `${table}.userId`)
-      .select([`${table}.id`, `${table}.userId`, `${table}.${time} as at`, 'displayName'])
+      .select([`${table}.id`, `${table}.userId`, `${table}.${time} as at`, shownName])
       .where(`${table}.id`, 'in', ids)
       .execute();
     for (const row of rows) {

@@ -58,8 +58,6 @@ export default async function followRoutes(app) {
     { schema: { params, response: { 200: person } } },
     async ({ user, params: { userId } }) => {
       if (userId === user.id) throw invalid({ userId: 'You cannot follow yourself' });
-      if (!user.displayName)
-        throw invalid({ displayName: 'Choose your name before you follow anyone' });
       const followee = await findPerson(db, user.id, userId);
       if (!followee) throw notFound('That person');
 

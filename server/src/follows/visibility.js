@@ -1,10 +1,13 @@
-import { canSeeActivity } from '@coffee-guide/domain/social/visibility';
+import { canSeeActivity, NAMELESS } from '@coffee-guide/domain/social/visibility';
 
-/** Users who have finished their first run, each with the status of the viewer's follow. */
+/** A user's `displayName` for others to read. An account has none until its first run is done. */
+export const shownName = (eb) => eb.fn.coalesce('displayName', eb.val(NAMELESS)).as('displayName');
+
+/** Users, each with the status of the viewer's follow. */
 export const selectPeople = (db, viewerId) =>
   db
     .selectFrom('users')
-    .select(['users.id', 'displayName', 'homeCity', 'privacy', 'expertStatus'])
+    .select(['users.id', shownName, 'homeCity', 'privacy', 'expertStatus'])
     .select((eb) =>
       eb
         .selectFrom('follows as own')
@@ -12,8 +15,7 @@ export const selectPeople = (db, viewerId) =>
         .where('own.followerId', '=', viewerId)
         .whereRef('own.followeeId', '=', 'users.id')
         .as('followStatus'),
-    )
-    .where('displayName', 'is not', null);
+    );
 
 /** Makes a row of `selectPeople` into what this viewer may know of that person. */
 export const seenBy = (viewerId) => (row) => {

@@ -1,7 +1,8 @@
 import { Refusal } from './refusals.js';
 
 // PostgreSQL's connection, resource and shutdown classes, a busy SQLite, and failed sockets.
-const UNAVAILABLE_CODE = /^(08|53|57P|40P01|SQLITE_BUSY|ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN)/;
+const UNAVAILABLE_CODE =
+  /^(08|25P03|53|57P|40P01|SQLITE_BUSY|ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN)/;
 // pg gives these no code.
 const UNAVAILABLE_MESSAGE = /^(Connection terminated|timeout exceeded|Client has encountered)/;
 const FOREIGN_KEY_CODE = /^(23503|SQLITE_CONSTRAINT_FOREIGNKEY)$/;

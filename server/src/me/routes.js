@@ -2,6 +2,7 @@ import { account, profileChanges } from '@coffee-guide/domain/accounts/schema';
 import { changeAccount } from '../auth/accounts.js';
 import { notFound } from '../http/refusals.js';
 import { deleteAccount, exportAccount } from './accountData.js';
+import { archiveOf } from './archive.js';
 
 export default async function meRoutes(app) {
   app.get('/me', { schema: { response: { 200: account } } }, async ({ user }) => user);
@@ -26,4 +27,14 @@ export default async function meRoutes(app) {
     reply.header('content-disposition', 'attachment; filename="coffee-guide.json"');
     return exportAccount(app, user);
   });
+
+  app.get(
+    '/me/archive',
+    { config: { rate: 'exports' }, schema: { description: 'A ZIP of the export and the photos.' } },
+    async ({ user }, reply) => {
+      const zip = await archiveOf(app, user);
+      reply.header('content-disposition', 'attachment; filename="coffee-guide.zip"');
+      return reply.type('application/zip').send(zip);
+    },
+  );
 }

@@ -31,5 +31,8 @@ export async function readPhoto(dataDir, photo, size) {
   }
 }
 
+export const removePhoto = (dataDir, photo) =>
+  Promise.all(PHOTO_SIZES.map((size) => rm(photoFile(dataDir, photo, size), { force: true })));
+
 export const removePhotosOf = (dataDir, userId) =>
   rm(folderOf(dataDir, userId), { recursive: true, force: true });

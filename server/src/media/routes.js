@@ -6,6 +6,7 @@ import { notFound, Refusal } from '../http/refusals.js';
 import { canSeePhoto } from './access.js';
 import { PHOTO_SIZES, readPhoto, removePhotosOf, writePhoto } from './files.js';
 import { decodePhoto, encodeSizes } from './images.js';
+import { sweepPhotosDaily } from './sweep.js';
 import { readUpload } from './upload.js';
 
 const keyed = z.object({ key: photoKey });
@@ -13,6 +14,7 @@ const sizeQuery = z.object({ size: z.enum(PHOTO_SIZES).default('full') });
 
 export default async function mediaRoutes(app) {
   const { db, config } = app;
+  sweepPhotosDaily(app);
   const findPhoto = (key) =>
     db.selectFrom('media').selectAll().where('key', '=', key).executeTakeFirst();
 

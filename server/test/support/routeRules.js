@@ -53,6 +53,7 @@ export const ROUTE_RULES = {
   'PATCH /me': signedIn(() => ({ body: { displayName: 'Changed' } })),
   'DELETE /me': signedIn(),
   'GET /me/export': signedIn(),
+  'GET /me/archive': signedIn(),
   'GET /cities': signedIn(() => ({ query: { q: 'Berlin' } })),
   'GET /fingerprint': owner((world) => ({ query: ownersId(world).params })),
 

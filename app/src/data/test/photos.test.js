@@ -1,10 +1,12 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
-import { DAY } from '@coffee-guide/server/test/support/index';
-import { FAULTS } from './device.js';
+import { RATES } from '@coffee-guide/domain/limits';
+import { sweepPhotos } from '@coffee-guide/server/media/sweep';
+import { DAY, MINUTE } from '@coffee-guide/server/test/support/index';
+import { FAULTS, toBags } from './device.js';
 import { jpeg, onServer, startWorld, statesOf } from './support.js';
 
-const { annWithPhone, phoneOf } = await startWorld();
+const { server, annWithPhone, phoneOf } = await startWorld();
 const isUpload = ({ url }) => url === '/media';
 const photosOf = (client) => client.store.getState().account.photos;
 
@@ -55,6 +57,37 @@ describe('Photo', () => {
     const tablet = await phoneOf(ann);
     assert.ok(photosOf(tablet.client).keptName(photoKey, 'thumb'));
     assert.deepEqual([...[...tablet.photos.values()][0].subarray(0, 2)], [0xff, 0xd8]);
+  });
+
+  test('it is sent again when its bag arrives after the server has given up on it', async () => {
+    const { ann, phone, client } = await annWithPhone();
+    phone.failNext(FAULTS.status(400), toBags);
+    const { photoKey } = await addBag(client);
+    await phone.idle();
+    await sweepPhotos(server.app);
+    server.clock.advance(31 * DAY);
+    await sweepPhotos(server.app);
+    assert.equal((await ann.get(`/media/${photoKey}`)).status, 404);
+
+    await client.retry(client.unsent()[0].id);
+    await phone.idle();
+    assert.equal((await ann.get(`/media/${photoKey}`)).status, 200);
+  });
+
+  test('past the rate of uploads, the rest wait their turn and hold nothing up', async (t) => {
+    const { ann, phone, client } = await annWithPhone();
+    await phone.setOnline(false);
+    for (let count = 0; count <= RATES.photos.max; count++) await addBag(client);
+    await phone.setOnline(true);
+    assert.equal((await onServer(ann, '/bags')).length, RATES.photos.max + 1);
+    assert.deepEqual(statesOf(client), ['waiting']);
+    assert.ok(Math.max(...phone.waits()) > MINUTE);
+
+    // The rate limiter reads the process's clock.
+    const later = Date.now() + RATES.photos.windowMs;
+    t.mock.method(Date, 'now', () => later);
+    await phone.passTime();
+    assert.deepEqual(statesOf(client), []);
   });
 
   test('one that was taken off its bag, or never saved, is not uploaded and goes after a week', async () => {

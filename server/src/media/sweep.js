@@ -1,0 +1,69 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { sql } from 'kysely';
+import { UNNAMED_PHOTO_LIFETIME_MS } from '@coffee-guide/domain/limits';
+import { pageOf } from '../db/paging.js';
+import { removePhoto } from './files.js';
+
+const PHOTOS_A_TURN = 200;
+const FIRST_SWEEP_MS = 60_000;
+const SWEEP_EVERY_MS = 24 * 3_600_000;
+
+function isNamed({ or, exists, selectFrom }) {
+  const ownersRows = (table) =>
+    selectFrom(table).select('id').whereRef(`${table}.userId`, '=', 'media.userId');
+  return or([
+    exists(ownersRows('bags').whereRef('photoKey', '=', 'media.key')),
+    exists(ownersRows('reviews').where('photoKeys', 'like', sql`'%' || media.key || '%'`)),
+  ]);
+}
+const isUnnamed = (eb) => eb.not(isNamed(eb));
+
+async function sweepAmong({ db, config, now }, keys) {
+  const mark = (unnamedSince) =>
+    db.updateTable('media').set({ unnamedSince }).where('key', 'in', keys);
+  await mark(null).where('unnamedSince', 'is not', null).where(isNamed).execute();
+  await mark(now().toISOString()).where('unnamedSince', 'is', null).where(isUnnamed).execute();
+
+  const removed = await db
+    .deleteFrom('media')
+    .where('key', 'in', keys)
+    .where('unnamedSince', '<', new Date(now() - UNNAMED_PHOTO_LIFETIME_MS).toISOString())
+    .where(isUnnamed)
+    .returning(['key', 'userId'])
+    .execute();
+  await Promise.all(removed.map((photo) => removePhoto(config.dataDir, photo)));
+}
+
+/**
+ * Removes the photos that no row has named for a month. The wait is for a row that is still in a
+ * device's outbox, or that another device puts back.
+ */
+export async function sweepPhotos(app, signal) {
+  const photos = app.db.selectFrom('media').select('key');
+  let cursor;
+  do {
+    const { items, next } = await pageOf(photos, { by: ['key'], cursor, limit: PHOTOS_A_TURN });
+    const keys = items.map(({ key }) => key);
+    if (keys.length > 0) await sweepAmong(app, keys);
+    cursor = next;
+    await nextTurn();
+  } while (cursor && !signal?.aborted);
+}
+
+/** Sweeps soon after the start and then daily. Several servers may do so at once. */
+export function sweepPhotosDaily(app) {
+  const closing = new AbortController();
+  let sweeping;
+  function sweep() {
+    sweeping = sweepPhotos(app, closing.signal).catch((error) => app.log.error(error));
+  }
+  const timers = [
+    setTimeout(sweep, FIRST_SWEEP_MS).unref(),
+    setInterval(sweep, SWEEP_EVERY_MS).unref(),
+  ];
+  app.addHook('onClose', async () => {
+    timers.forEach(clearTimeout);
+    closing.abort();
+    await sweeping;
+  });
+}
