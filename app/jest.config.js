@@ -20,7 +20,10 @@ const project = (platform) => ({
   testMatch: ['<rootDir>/test/**/*.test.js'],
   resolver: 'react-native-worklets/jest/resolver.js',
   setupFiles: ['react-native-gesture-handler/jestSetup.js'],
-  setupFilesAfterEnv: ['<rootDir>/test/support/nativeModules.js'],
+  setupFilesAfterEnv: [
+    '<rootDir>/test/support/nativeModules.js',
+    '<rootDir>/test/support/queryTimers.js',
+  ],
   transformIgnorePatterns: [
     `/node_modules/(?!${UNTRANSPILED.join('|')})`,
     '/node_modules/@react-native/babel-preset/',

@@ -17,12 +17,16 @@ import { Navigator } from './navigation/Navigator';
 import { FirstRun } from './screens/Auth/FirstRun';
 import { SignIn } from './screens/Auth/SignIn';
 
+// Outside the error boundary, or a crash on the first screen would leave the splash over its message.
+function Launch({ children }) {
+  const { status, error } = useSession();
+  return useLaunch(status !== 'loading' || Boolean(error)) ? children : null;
+}
+
 // Sign-in stands outside the navigator, so a link opened while signed out still opens afterwards.
 function Gate() {
   const { status, error } = useSession();
   const user = useUser();
-  const launched = useLaunch(status !== 'loading' || Boolean(error));
-  if (!launched) return null;
   if (error) return <LoadFailure error={error} />;
   if (status === 'loading') return null;
   if (status === 'signedOut') return <SignIn />;
@@ -45,11 +49,13 @@ export function App() {
         <StatusBar style="dark" />
         <CrashReports />
         <Column>
-          <ErrorBoundary>
-            <DataProvider>
-              <Gate />
-            </DataProvider>
-          </ErrorBoundary>
+          <DataProvider>
+            <Launch>
+              <ErrorBoundary>
+                <Gate />
+              </ErrorBoundary>
+            </Launch>
+          </DataProvider>
           <Overlays />
         </Column>
       </PaperProvider>

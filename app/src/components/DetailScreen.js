@@ -1,22 +1,15 @@
-import { Platform, ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { space } from '../theme';
-import { ActionBar } from './ActionBar';
 import { Screen } from './Screen';
+import { ScrollBody } from './ScrollBody';
 
 /** A scrolling page of Sections. `footer` stays on screen below it. */
 export function DetailScreen({ footer, children, ...screen }) {
   return (
     <Screen {...screen}>
-      <ScrollView
-        tabIndex={0}
-        contentContainerStyle={styles.content}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode={Platform.OS === 'ios' ? 'on-drag' : 'none'}
-        automaticallyAdjustKeyboardInsets
-      >
+      <ScrollBody tabIndex={0} contentContainerStyle={styles.content} footer={footer}>
         {children}
-      </ScrollView>
-      {footer ? <ActionBar>{footer}</ActionBar> : null}
+      </ScrollBody>
     </Screen>
   );
 }

@@ -1,9 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import { space } from '../theme';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 /** A label above any control, with its error or hint below. `aside` sits right of the label. */
 export function Field({ label, aside, hint, error, style, children }) {
+  useAnnouncement(error);
   return (
     <View style={[styles.field, style]}>
       <View style={styles.head}>

@@ -1,11 +1,13 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
+import { StyleSheet } from 'react-native';
 import { useAction } from '../hooks/useAction';
+import { space } from '../theme';
 import { Button } from './Button';
-import { FormBody } from './FormBody';
 import { Notice } from './Notice';
 import { confirm } from './Overlays';
 import { Screen } from './Screen';
+import { ScrollBody } from './ScrollBody';
 
 /**
  * A form with a full-width Save. `onSave` and `onDelete` do the write and then navigate; if they
@@ -55,7 +57,8 @@ export function FormScreen({
 
   return (
     <Screen {...screen}>
-      <FormBody
+      <ScrollBody
+        contentContainerStyle={styles.fields}
         footer={
           <>
             {problem ? <Notice kind="error">{problem}</Notice> : null}
@@ -71,7 +74,11 @@ export function FormScreen({
             {deleteLabel}
           </Button>
         )}
-      </FormBody>
+      </ScrollBody>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  fields: { gap: space.lg, padding: space.xl, paddingTop: space.sm },
+});

@@ -1,8 +1,10 @@
+import { Children } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radius, space } from '../theme';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 const KINDS = {
   info: { fill: colors.tint, tone: 'text', icon: 'info-outline' },
@@ -14,6 +16,7 @@ const KINDS = {
 /** An inline message, with `actions` as `{label, onPress}`. A `banner` runs edge to edge. */
 export function Notice({ kind = 'info', icon, actions = [], banner, style, children }) {
   const look = KINDS[kind];
+  useAnnouncement(kind === 'error' && Children.toArray(children).join(''));
   return (
     <View
       role={kind === 'error' ? 'alert' : 'status'}

@@ -1,20 +1,22 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, Modal, StyleSheet, View } from 'react-native';
+import { useEffect, useId } from 'react';
+import { AccessibilityInfo, Keyboard, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { errorMessage } from '../data/errors';
 import { colors, radius, space } from '../theme';
 import { Button } from './Button';
+import { HEADER_BAR_HEIGHT } from './Header';
 import { Text } from './Text';
 
 const TOAST_MS = 3000;
 const ABOVE_TABS_AND_FAB = 140;
 
-const useOverlays = create(() => ({ question: null, toast: null }));
+const useOverlays = create(() => ({ question: null, toast: null, layers: [] }));
 
 /** Asks before something is lost. Resolves to true when the user agrees. */
 export const confirm = (question) =>
   new Promise((resolve) => {
+    if (Keyboard.isVisible()) Keyboard.dismiss();
     useOverlays.getState().question?.resolve(false);
     useOverlays.setState({ question: { ...question, resolve } });
   });
@@ -28,18 +30,23 @@ export function toast(message) {
 export const toastError = (error) => toast(errorMessage(error));
 
 function Question({ title, message, confirmLabel, cancelLabel = 'Cancel', resolve }) {
+  const { top, bottom } = useSafeAreaInsets();
   function answer(agreed) {
     useOverlays.setState({ question: null });
     resolve(agreed);
   }
   return (
     <Modal transparent aria-label={title} onRequestClose={() => answer(false)}>
-      <View style={styles.scrim}>
-        <View style={styles.dialog}>
-          <Text role="heading" variant="heading">
-            {title}
-          </Text>
-          {message ? <Text tone="muted">{message}</Text> : null}
+      <View
+        style={[styles.scrim, { paddingTop: top + space.xl, paddingBottom: bottom + space.xl }]}
+      >
+        <View onAccessibilityEscape={() => answer(false)} style={styles.dialog}>
+          <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.words}>
+            <Text role="heading" variant="heading">
+              {title}
+            </Text>
+            {message ? <Text tone="muted">{message}</Text> : null}
+          </ScrollView>
           <View style={styles.answers}>
             <Button kind="text" onPress={() => answer(false)}>
               {cancelLabel}
@@ -60,8 +67,11 @@ function Toast({ shown }) {
     const timer = setTimeout(() => useOverlays.setState({ toast: null }), TOAST_MS);
     return () => clearTimeout(timer);
   }, [shown]);
+  const place = Keyboard.isVisible()
+    ? { top: insets.top + HEADER_BAR_HEIGHT }
+    : { bottom: insets.bottom + ABOVE_TABS_AND_FAB };
   return (
-    <View role="status" style={[styles.toast, { bottom: insets.bottom + ABOVE_TABS_AND_FAB }]}>
+    <View role="status" style={[styles.toast, place]}>
       <Text variant="small" tone="onPrimary">
         {shown.message}
       </Text>
@@ -69,8 +79,19 @@ function Toast({ shown }) {
   );
 }
 
+/**
+ * Draws the toast and the question. The app has one and so has each Sheet, and only the newest
+ * draws: a Sheet would cover the toast, and iOS presents no second modal from under the first.
+ */
 export function Overlays() {
-  const { question, toast: shown } = useOverlays();
+  const layer = useId();
+  const { question, toast: shown, layers } = useOverlays();
+  useEffect(() => {
+    useOverlays.setState(({ layers }) => ({ layers: [...layers, layer] }));
+    return () =>
+      useOverlays.setState(({ layers }) => ({ layers: layers.filter((each) => each !== layer) }));
+  }, [layer]);
+  if (layers.at(-1) !== layer) return null;
   return (
     <>
       {shown && <Toast shown={shown} />}
@@ -84,18 +105,20 @@ const styles = StyleSheet.create({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    padding: space.xl,
+    paddingHorizontal: space.xl,
     backgroundColor: colors.scrim,
   },
   dialog: {
     width: '100%',
     maxWidth: 400,
+    flexShrink: 1,
     gap: space.md,
     padding: space.xl,
     paddingBottom: space.md,
     borderRadius: radius.lg,
     backgroundColor: colors.page,
   },
+  words: { gap: space.md },
   answers: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,7 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors } from '../theme';
+import { Frame } from './Frame';
 import { Header } from './Header';
 import { IconButton } from './IconButton';
 import { SearchBox } from './SearchBox';
@@ -12,24 +11,19 @@ import { SearchBox } from './SearchBox';
  */
 export function Screen({ title, search, actions, children }) {
   const navigation = useNavigation();
-  const insets = useSafeAreaInsets();
+  const inFront = useIsFocused();
   const isTab = navigation.getState()?.type === 'tab';
   const back = !isTab && (
     <IconButton icon="arrow-back" label="Back" onPress={() => navigation.goBack()} />
   );
   return (
-    <View
-      style={[styles.screen, { paddingTop: insets.top, paddingBottom: isTab ? 0 : insets.bottom }]}
-    >
+    <Frame aboveTabs={isTab} inFront={inFront}>
       <Header leading={back} title={title} actions={actions}>
         {search && <SearchBox {...search} />}
       </Header>
       <View style={styles.body}>{children}</View>
-    </View>
+    </Frame>
   );
 }
 
-const styles = StyleSheet.create({
-  screen: { flex: 1, backgroundColor: colors.page },
-  body: { flex: 1 },
-});
+const styles = StyleSheet.create({ body: { flex: 1 } });

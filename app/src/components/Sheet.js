@@ -1,13 +1,13 @@
 import { Modal, Platform, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column } from './Column';
+import { Frame } from './Frame';
 import { Header } from './Header';
 import { IconButton } from './IconButton';
+import { Overlays } from './Overlays';
 import { SearchBox } from './SearchBox';
 
 /** A full-screen picker above the current screen. Render it only while it is open. */
 export function Sheet({ title, search, actions, onClose, children }) {
-  const insets = useSafeAreaInsets();
   return (
     <Modal
       aria-label={title}
@@ -15,7 +15,7 @@ export function Sheet({ title, search, actions, onClose, children }) {
       onRequestClose={onClose}
     >
       <Column>
-        <View style={[styles.sheet, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
+        <Frame onAccessibilityEscape={onClose}>
           <Header
             leading={
               <IconButton icon={search ? 'arrow-back' : 'close'} label="Close" onPress={onClose} />
@@ -25,11 +25,12 @@ export function Sheet({ title, search, actions, onClose, children }) {
           >
             {search && <SearchBox {...search} />}
           </Header>
-          <View style={styles.sheet}>{children}</View>
-        </View>
+          <View style={styles.body}>{children}</View>
+        </Frame>
+        <Overlays />
       </Column>
     </Modal>
   );
 }
 
-const styles = StyleSheet.create({ sheet: { flex: 1 } });
+const styles = StyleSheet.create({ body: { flex: 1 } });

@@ -1,6 +1,6 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useState } from 'react';
-import { Platform } from 'react-native';
+import { Keyboard, Platform } from 'react-native';
 import { dayLabel, localDay } from '@coffee-guide/domain/common/days';
 import { Button } from '../components/Button';
 import { PickerField } from '../components/PickerField';
@@ -12,16 +12,25 @@ const noonOf = (day) => new Date(`${day}T12:00:00`);
 /** A calendar day, or null, from the platform's own picker. */
 export function DayInput({ value, onChange, latest, ...field }) {
   const [open, setOpen] = useState(false);
-
-  function choose(day) {
-    setOpen(false);
-    onChange(day);
-  }
+  const calendar = {
+    mode: 'date',
+    value: noonOf(value ?? latest),
+    maximumDate: new Date(`${latest}T23:59:59`),
+    onValueChange: (event, date) => onChange(localDay(date)),
+  };
 
   function toggle() {
+    Keyboard.dismiss();
+    // As a component, Android's dialog would jump back to `value` each time the form renders.
+    if (Platform.OS === 'android') return DateTimePickerAndroid.open(calendar);
     // The iOS calendar opens on today, and tapping the chosen day there reports nothing.
-    if (Platform.OS === 'ios' && !open && !value) onChange(latest);
+    if (!open && !value) onChange(latest);
     setOpen(!open);
+  }
+
+  function clear() {
+    setOpen(false);
+    onChange(null);
   }
 
   return (
@@ -32,19 +41,10 @@ export function DayInput({ value, onChange, latest, ...field }) {
         placeholder="Choose a date"
         onPress={toggle}
       />
-      {open && (
-        <DateTimePicker
-          mode="date"
-          display={Platform.OS === 'ios' ? 'inline' : 'default'}
-          accentColor={colors.primary}
-          value={noonOf(value ?? latest)}
-          maximumDate={new Date(`${latest}T23:59:59`)}
-          onValueChange={(event, date) => choose(localDay(date))}
-          onDismiss={() => setOpen(false)}
-        />
-      )}
+      {/* It stays open on a change, since turning its month wheel is one too. */}
+      {open && <DateTimePicker {...calendar} display="inline" accentColor={colors.primary} />}
       {value && (
-        <Button kind="text" label={`Clear ${field.label}`} onPress={() => choose(null)}>
+        <Button kind="text" label={`Clear ${field.label}`} onPress={clear}>
           Clear date
         </Button>
       )}

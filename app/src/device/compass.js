@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import { cameraHeading } from '@coffee-guide/domain/ar/heading';
 import { withinTurn } from '@coffee-guide/domain/flavor/polar';
 
+// From Android 12, this needs HIGH_SAMPLING_RATE_SENSORS in app.json, or readings come 200 ms apart.
 const READING_MS = 50;
 
 // Android's frame has north along y, as cameraHeading expects. Core Motion's has it along x.

@@ -15,6 +15,8 @@ const Tab = createBottomTabNavigator();
 const Stack = createNativeStackNavigator();
 
 const NO_HEADER = { headerShown: false };
+// From iOS 26 a swipe anywhere goes back, and would take the drags of sliders and of the map.
+const PUSHED = { ...NO_HEADER, fullScreenGestureEnabled: false };
 const FIRST_SCREEN_HEAD_START_MS = 400;
 const documentTitle = {
   formatter: (options) => [options?.title, 'Coffee Guide'].filter(Boolean).join(' · '),
@@ -74,7 +76,7 @@ export function Navigator() {
       documentTitle={documentTitle}
       initialState={startState()}
     >
-      <Stack.Navigator screenOptions={NO_HEADER} screenLayout={guarded}>
+      <Stack.Navigator screenOptions={PUSHED} screenLayout={guarded}>
         <Stack.Screen name="Tabs" component={Tabs} />
         {screensOf(Stack, STACK)}
       </Stack.Navigator>

@@ -19,13 +19,18 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('react-native-vision-camera', () => require('./visionCamera'));
-jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 jest.mock('expo-secure-store', () => {
   const kept = new Map();
   return {
+    AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'this device only',
     getItemAsync: async (key) => kept.get(key) ?? null,
-    setItemAsync: async (key, value) => kept.set(key, value),
+    setItemAsync: jest.fn(async (key, value) => kept.set(key, value)),
     deleteItemAsync: async (key) => kept.delete(key),
   };
 });
