@@ -78,7 +78,7 @@ test('one bag is dialled in over four brews', async ({ page, server }) => {
   await button(page, /^#1/).scrollIntoViewIfNeeded();
   await checkScreen(page, 'bag-brews');
 
-  await button(page, 'Brew it another way').click();
+  await button(page, 'Brew this coffee').click();
   await page
     .getByRole('dialog')
     .getByRole('button', { name: /^Hario V60/ })
@@ -187,4 +187,15 @@ test.describe('with no network', () => {
     );
     expect(made.toSorted()).toEqual(METHODS.map(({ id }) => id).toSorted());
   });
+});
+
+test('a first bag is added without leaving Get ready', async ({ page, server }) => {
+  await signIn(page, server, { path: '/get-ready?methodId=v60' });
+  await button(page, /^Bag: /).click();
+  await button(page, 'Add manually').click();
+  await field(page, 'Name').fill('Guji Morning');
+  await button(page, 'Save').click();
+  await chooseBag(page, /Guji Morning/);
+  await expect(button(page, 'Bag: Guji Morning')).toBeVisible();
+  await expect(button(page, 'Start timer')).toBeVisible();
 });

@@ -117,7 +117,7 @@ test('the fingerprint opens into its sources, its history and what one likes', a
   await expect(
     shown(page, 'Your cups are mostly fruity, with some floral and sweet notes.'),
   ).toBeVisible();
-  await expect(page.getByTestId('own-stats')).toHaveText('24Brews2Bags1Reviews2Origins');
+  await expect(page.getByTestId('own-stats')).toHaveText('24Brews2Bags1Review2Origins');
   await checkScreen(page, 'profile-50-notes');
 
   await button(page, 'Fruity, 54%').click();

@@ -96,6 +96,8 @@ test('a member applies, is verified without signing in again, drafts and publish
   await checkScreen(page, 'hub-expert');
 
   await button(page, 'My posts').click();
+  await expect(button(page, /Why Kenya/)).toBeVisible();
+  await checkScreen(page, 'hub-my-posts');
   await button(page, /Why Kenya/).click();
   await button(page, 'Edit post').click();
   await field(page, 'Title').fill('Kenya');
@@ -166,4 +168,10 @@ test('a video file plays or says that it cannot, and a missing post says it is g
 
   await page.goto(`/posts/${randomUUID()}`);
   await expect(shown(page, 'This post is gone')).toBeVisible();
+});
+
+test('a member with a link to the editor is told before writing', async ({ page, server }) => {
+  await signIn(page, server, { path: '/write' });
+  await expect(shown(page, 'Only verified experts publish')).toBeVisible();
+  await expect(field(page, 'Title')).toHaveCount(0);
 });

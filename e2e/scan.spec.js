@@ -1,6 +1,7 @@
 import { BAG_BACK, drawBag } from '../server/test/support/bagPhoto.js';
 import { test } from './fakeCamera.js';
 import { button, checkScreen, expect, field, shown, signIn } from './support/index.js';
+import { addBrew } from './tasteSteps.js';
 
 const ROASTER = 'Lantern Fox Coffee Roasters';
 // The first scan also loads the models.
@@ -173,4 +174,20 @@ test.describe('with the camera denied', () => {
     await button(page, 'Add manually').click();
     await expect(field(page, 'Name')).toHaveValue('');
   });
+});
+
+test('a freshly scanned bag says how it fits your taste, before it is saved', async ({
+  page,
+  server,
+}) => {
+  const ann = await server.signIn('ann@example.com');
+  const loved = ['fruity/other-fruit/cherry', 'floral/floral/jasmine'];
+  for (const daysAgo of [1, 2, 3]) await addBrew(ann, loved, { rating: 5, daysAgo });
+  await openScan(page, server);
+  await choose(page, await drawn());
+  await expect(field(page, 'Roaster')).toHaveValue(ROASTER, SCAN);
+  await expect(shown(page, 'A great fit for your taste')).toBeVisible();
+  await expect(shown(page, 'You rate Cherry 5.0 over 3 cups.')).toBeVisible();
+  await expect(shown(page, 'You have not noted Sweet yet.')).toBeVisible();
+  expect(await bagsOf(ann)).toEqual([]);
 });

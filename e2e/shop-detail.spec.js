@@ -275,4 +275,8 @@ test('a link to no café says so', async ({ page, server }) => {
   await signIn(page, server, { path: `/cafes/${randomUUID()}` });
   await expect(shown(page, 'Café not found')).toBeVisible();
   await checkScreen(page, 'shop-missing');
+  for (const part of ['review', 'photos', 'offering']) {
+    await page.goto(`/cafes/${randomUUID()}/${part}`);
+    await expect(shown(page, 'Café not found')).toBeVisible();
+  }
 });

@@ -141,6 +141,12 @@ test('a 12-hour cold brew carries on while a V60 is timed', async ({ page, serve
   await moveTo(HOUR);
   await expect(timer(page)).toHaveText('11:01:00');
   await checkScreen(page, 'session-long');
+  for (const stray of ['Next step', 'Previous step']) {
+    await button(page, stray).click();
+    await expect(shown(page, /^It has run for 59:00/)).toBeVisible();
+    await button(page, 'Cancel').click();
+    await expect(timer(page)).toHaveText('11:01:00');
+  }
 
   await button(page, 'Back').click();
   await page.getByRole('tab', { name: 'Brew' }).click();
@@ -168,4 +174,17 @@ test('a 12-hour cold brew carries on while a V60 is timed', async ({ page, serve
     tempC: null,
   });
   expect(brews.find((brew) => brew.methodId === 'v60').timeSec).toBe(180);
+});
+
+test('an espresso counts the shot up from the pump', async ({ page, server }) => {
+  await signIn(page, server, { path: '/get-ready?methodId=espresso' });
+  await expect(button(page, 'Start timer')).toBeVisible();
+  const moveTo = await holdClock(page);
+  await button(page, 'Start timer').click();
+  await expect(timer(page)).toHaveText('3');
+  await moveTo(70);
+  await button(page, 'Next step').click();
+  await expect(step(page, 'Pull the shot')).toBeVisible();
+  await moveTo(82);
+  await expect(shown(page, 'Shot 0:12')).toBeVisible();
 });

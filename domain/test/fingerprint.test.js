@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { breakdownOf } from '../src/fingerprint/breakdown.js';
-import { monthLabel, monthsOf, shiftsOf } from '../src/fingerprint/history.js';
+import { leadOf, monthLabel, monthsOf, shiftsOf } from '../src/fingerprint/history.js';
 import { outlinePath, reachesOf, rimShare, ZERO_REACH } from '../src/fingerprint/radar.js';
 import { sharesInWords, summaryOf } from '../src/fingerprint/summary.js';
 import { tastingsIn, tastingsOf } from '../src/fingerprint/tastings.js';
@@ -160,4 +160,11 @@ test('the radar stays between its zero ring and its rim, and has a sentence', ()
     }),
     SEEDED,
   );
+});
+
+test('a month names a lead category only when it is ahead', () => {
+  const lead = (...notes) => leadOf(fingerprintOf([{ notes }]).weights);
+  assert.equal(lead('fruity', 'sweet', 'sweet', 'floral', 'spices'), 'most: Sweet');
+  assert.equal(lead('fruity', 'fruity', 'sweet', 'sweet', 'spices'), 'no single lead');
+  assert.equal(lead('fruity'), 'too few to chart');
 });

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { fitOf, palateOf, VERDICTS } from '../src/fingerprint/fit.js';
+import { fitOf, palateOf, VERDICTS, weightiest } from '../src/fingerprint/fit.js';
 import { anyNotes, anyRating } from './support/tastingArbitraries.js';
 
 const BLUEBERRY = 'fruity/berry/blueberry';
@@ -32,6 +32,14 @@ test('a note is judged by the narrowest term with enough cups', () => {
       [['raspberry', 'blackberry'], 'You rate Berry 5.0 over 6 cups.'],
       [['lemon'], 'You rate Lemon 2.0 over 3 cups.'],
     ],
+  );
+});
+
+test('a shortened list of reasons keeps the dislikes', () => {
+  const { reasons } = fit(HISTORY, 'floral', SMOKY, 'spices', BLUEBERRY, 'sweet');
+  assert.deepEqual(
+    weightiest(reasons, 2).map(({ labels }) => labels),
+    [['blueberry'], ['smoky']],
   );
 });
 

@@ -22,9 +22,9 @@ export function durationText(totalSeconds) {
   return minutes ? clockText(totalSeconds) : `${totalSeconds} s`;
 }
 
-/** 07:05 or 07:05 AM, as this device writes it. */
+/** 19:05 or 7:05 PM, as this device writes it. */
 export const timeOfDay = (instant) =>
-  new Date(instant).toLocaleTimeString([], { hour: '2-digit', minute: '2-digit' });
+  new Date(instant).toLocaleTimeString([], { hour: 'numeric', minute: '2-digit' });
 
 const CLOCK = /^(?:(\d+):(?=\d\d:))?(\d+):([0-5]\d)$/;
 const AMOUNT = String.raw`(\d+(?:[.,]\d{1,2})?)\s*`;

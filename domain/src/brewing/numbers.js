@@ -44,5 +44,5 @@ export function readNumber(text, unit = '') {
   if (/^[\d.,]+$/.test(digits) && /\d/.test(digits)) {
     return { error: 'Use one decimal mark, as in 18.5' };
   }
-  return { error: `Type a number${unit && ` in ${unit}`}, such as 18.5` };
+  return { error: `Type a number${unit && ` in ${unit}`}` };
 }

@@ -56,6 +56,14 @@ function phaseOf(session, now) {
   return session.bankedMs === 0 && now < session.runningSince ? 'leadIn' : 'running';
 }
 
+/** The time that a log keeps: for espresso the shot alone, and null until that has begun. */
+function timedSeconds(plan, starts, elapsed) {
+  const first = firstTimedStep(plan);
+  const from = first === 0 ? 0 : starts[first];
+  if (from == null) return null;
+  return Math.min(MAX_BREW_SECONDS, Math.max(0, Math.floor((elapsed - from) / 1000)));
+}
+
 /** Where the brew stands at `now`. `leftSec` goes below zero in a step that runs over. */
 export function readSession(session, now) {
   const { steps } = session.plan;
@@ -65,13 +73,16 @@ export function readSession(session, now) {
   const stepMs = steps[index].seconds * 1000;
   const inStepMs = Math.max(0, elapsed - starts[index]);
   const phase = phaseOf(session, now);
+  const inStepSec = Math.floor(inStepMs / 1000);
   return {
     phase,
     leadInSec: phase === 'leadIn' ? Math.ceil((session.runningSince - now) / 1000) : 0,
     index,
     isLast: index === steps.length - 1,
     elapsedSec: Math.floor(elapsed / 1000),
-    leftSec: steps[index].seconds - Math.floor(inStepMs / 1000),
+    timedSec: timedSeconds(session.plan, starts, elapsed),
+    inStepSec,
+    leftSec: steps[index].seconds - inStepSec,
     progress: Math.min(1, inStepMs / stepMs),
   };
 }
@@ -112,13 +123,6 @@ export function stepBack(session, now) {
 
 export const finish = (session, now) => ({ ...pause(session, now), finishedAt: now });
 
-function loggedSeconds(session) {
-  const first = firstTimedStep(session.plan);
-  const from = first === 0 ? 0 : stepStartsBy(session, session.bankedMs)[first];
-  if (from == null) return null;
-  return Math.min(MAX_BREW_SECONDS, Math.max(0, Math.floor((session.bankedMs - from) / 1000)));
-}
-
 /** The soak as it really went. One that was mostly skipped was not timed, so the plan's stands. */
 function steepedSeconds(session) {
   const { steps } = session.plan;
@@ -133,7 +137,7 @@ function steepedSeconds(session) {
 /** What a finished session knows of the brew; the person adds how it tasted. */
 export const brewFromSession = (session) => ({
   ...brewFromPlan(session.plan),
-  timeSec: loggedSeconds(session),
+  timeSec: readSession(session, session.finishedAt).timedSec,
   steepSec: steepedSeconds(session),
   brewedAt: new Date(session.finishedAt).toISOString(),
 });

@@ -3,11 +3,31 @@ import { readNumber, roundTo } from './numbers.js';
 const GRAMS_PER_OUNCE = 28.349523125;
 const same = (value) => value;
 
+// Any of these may be spelled out after a number, whichever unit the field shows.
+const TO_GRAMS = {
+  g: same,
+  kg: (kilos) => roundTo(kilos * 1000, 1),
+  oz: (ounces) => roundTo(ounces * GRAMS_PER_OUNCE, 1),
+  lb: (pounds) => roundTo(pounds * 16 * GRAMS_PER_OUNCE, 1),
+};
+const TO_CELSIUS = {
+  '°C': (degrees) => roundTo(degrees),
+  '°F': (fahrenheit) => roundTo((fahrenheit - 32) / 1.8),
+};
+
+function readInAny(conversions, text) {
+  for (const [unit, toStored] of Object.entries(conversions)) {
+    const { value } = readNumber(text, unit);
+    if (value != null) return { value: toStored(value) };
+  }
+  return null;
+}
+
 /**
  * A measure is how one kind of stored number (grams, whole °C) is shown and typed.
  * Storage is always metric; the other units exist only at the edge of the screen.
  */
-function measure({ unit, places, fromStored = same, toStored = same }) {
+function measure({ unit, places, fromStored = same, conversions = { [unit]: same } }) {
   const digits = (stored) => (stored == null ? '' : String(roundTo(fromStored(stored), places)));
   return {
     unit,
@@ -17,9 +37,9 @@ function measure({ unit, places, fromStored = same, toStored = same }) {
     /** Text that still spells `saved` gives `saved` back, so that rounding for display changes nothing. */
     read(text, saved = null) {
       const entry = readNumber(text, unit);
-      if (entry.value == null) return entry;
+      if (entry.value == null) return readInAny(conversions, text) ?? entry;
       const untouched = saved != null && entry.value === Number(digits(saved));
-      return { value: untouched ? saved : toStored(entry.value) };
+      return { value: untouched ? saved : conversions[unit](entry.value) };
     },
 
     /** Rounded inwards, so that both ends can be typed. */
@@ -36,21 +56,21 @@ export const UNITLESS = measure({ unit: '', places: 2 });
 
 export const UNITS = {
   metric: {
-    weight: measure({ unit: 'g', places: 2 }),
-    temperature: measure({ unit: '°C', places: 0, toStored: (degrees) => roundTo(degrees) }),
+    weight: measure({ unit: 'g', places: 2, conversions: TO_GRAMS }),
+    temperature: measure({ unit: '°C', places: 0, conversions: TO_CELSIUS }),
   },
   imperial: {
     weight: measure({
       unit: 'oz',
       places: 2,
       fromStored: (grams) => grams / GRAMS_PER_OUNCE,
-      toStored: (ounces) => roundTo(ounces * GRAMS_PER_OUNCE, 1),
+      conversions: TO_GRAMS,
     }),
     temperature: measure({
       unit: '°F',
       places: 0,
       fromStored: (celsius) => celsius * 1.8 + 32,
-      toStored: (fahrenheit) => roundTo((fahrenheit - 32) / 1.8),
+      conversions: TO_CELSIUS,
     }),
   },
 };

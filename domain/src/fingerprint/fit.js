@@ -56,6 +56,12 @@ export function leaningOf(liking) {
   return liking <= -CLEAR_LIKING ? 'dislikes' : 'unsure';
 }
 
+/** The `count` reasons that weigh most, for or against, in the order given. */
+export function weightiest(reasons, count) {
+  const kept = [...reasons].sort((a, b) => Math.abs(b.liking) - Math.abs(a.liking)).slice(0, count);
+  return reasons.filter((reason) => kept.includes(reason));
+}
+
 function verdictOn(likings) {
   const known = likings.filter((liking) => liking !== null);
   if (known.length < likings.length / 2) return 'new';

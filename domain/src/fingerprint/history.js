@@ -1,6 +1,6 @@
 import { CATEGORIES } from '../flavor/wheel.js';
 import { periodStart } from './tastings.js';
-import { fingerprintOf } from './weights.js';
+import { fingerprintOf, ranked } from './weights.js';
 
 // One note more or less moves a handful by twenty points, which is no change of taste.
 export const MIN_NOTES_TO_COMPARE = 10;
@@ -24,6 +24,13 @@ const MONTH_NAME = { month: 'long', year: 'numeric' };
 
 export const monthLabel = (month) =>
   new Date(Math.floor(month / 12), month % 12, 15).toLocaleDateString('en', MONTH_NAME);
+
+/** What a month tasted of most. A tie has no winner. */
+export function leadOf(weights) {
+  if (!weights) return 'too few to chart';
+  const [first, second] = ranked(weights);
+  return first.share === second?.share ? 'no single lead' : `most: ${first.name}`;
+}
 
 /**
  * The categories whose share in the last 90 days differs from the time before, as

@@ -69,6 +69,20 @@ test('with no number left it offers technique once, and then looks elsewhere', (
   assert.equal(advice('v60', drying, drying).kind, 'elsewhere');
 });
 
+test('in ounces, the size of a change is the gap between the two values shown', () => {
+  const [weak] = brewsOf('v60', { taste: 'weak' });
+  const { headline, move } = adviceFor(weak, [], UNITS.imperial);
+  assert.deepEqual(
+    [headline, move.from, move.to],
+    ['Use 0.03 oz more coffee', '0.53 oz', '0.56 oz'],
+  );
+});
+
+test('espresso ground by levels is pointed to the grinder’s own setting', () => {
+  assert.match(advice('espresso', { taste: 'sour' }).reason, /grinder's own setting/);
+  assert.doesNotMatch(advice('espresso', cup('sour', 12)).reason, /grinder's own setting/);
+});
+
 test('a brew with no numbers still gets a direction', () => {
   const bare = brewInput.parse({ rating: 2, methodId: 'v60', taste: 'sour' });
   assert.equal(adviceFor(bare, [], UNITS.metric).headline, 'Grind a little finer');

@@ -28,6 +28,19 @@ test('a number that could be misread is refused with its reason', () => {
     assert.ok(readNumber(text).error, text);
 });
 
+test('a spelled-out unit is read as that unit, whichever the field shows', () => {
+  for (const { weight, temperature } of Object.values(UNITS)) {
+    const weights = ['18g', '18,5 G', '12 oz', '1 kg', '2lb'].map(
+      (text) => weight.read(text).value,
+    );
+    assert.deepEqual(weights, [18, 18.5, 340.2, 1000, 907.2]);
+    const degrees = ['93c', '93 °C', '200F'].map((text) => temperature.read(text).value);
+    assert.deepEqual(degrees, [93, 93, 93]);
+    assert.deepEqual(weight.read(' '), { value: null });
+    for (const text of ['93 °C', '1,000', '2 cups', 'g']) assert.ok(weight.read(text).error, text);
+  }
+});
+
 test('any text gives a number, a blank or a reason', () => {
   const typed = fc.string({ unit: fc.constantFrom(...'0123456789.,- gsmh:°') });
   fc.assert(

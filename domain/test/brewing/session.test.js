@@ -83,6 +83,7 @@ test('skip and back move the step and leave the total true', () => {
 test('espresso waits for the pump, and logs the shot alone', () => {
   const session = startSession('shot', planFromGuide('espresso'), TAPPED);
   assert.equal(place(session, 70).step, 2);
+  assert.equal(readSession(skip(session, at(70)), at(82)).timedSec, 12);
   assert.equal(brewFromSession(finish(skip(session, at(70)), at(97))).timeSec, 27);
   assert.equal(brewFromSession(finish(session, at(70))).timeSec, null);
 });

@@ -1,3 +1,4 @@
+import { brewName } from '@coffee-guide/domain/brewing/describe';
 import { bestBrew } from '@coffee-guide/domain/brewing/history';
 import { countOf } from '@coffee-guide/domain/common/text';
 import { useNavigation } from '@react-navigation/native';
@@ -18,7 +19,7 @@ import { useDialInLog } from './useDialInLog';
 
 const SHOWN = 6;
 
-function BrewThisBag({ bagId, advised }) {
+export function BrewThisBag({ bagId }) {
   const navigation = useNavigation();
   const recipes = useCollection('recipes');
   const [choosing, setChoosing] = useState(false);
@@ -29,15 +30,8 @@ function BrewThisBag({ bagId, advised }) {
     navigation.navigate('BrewSetup', recipeId ? { recipeId, bagId } : { methodId, bagId });
   return (
     <>
-      <Button
-        kind={advised ? 'tonal' : 'primary'}
-        icon="play-arrow"
-        onPress={() => setChoosing(true)}
-      >
-        {advised ? 'Brew it another way' : 'Brew this coffee'}
-      </Button>
-      <Button kind="text" onPress={() => navigation.navigate('BrewEditor', { bagId })}>
-        Log a brew without the timer
+      <Button icon="play-arrow" onPress={() => setChoosing(true)}>
+        Brew this coffee
       </Button>
       {choosing && (
         <RecipeSheet
@@ -65,11 +59,13 @@ export function BagBrewHistory({ bagId }) {
       {active && (
         <Section>
           {advice && (
-            <CoachCard advice={advice}>
+            <CoachCard advice={advice} label={`For the next cup · ${brewName(brews.at(-1))}`}>
               <BrewAgainButton brew={brews.at(-1)} advice={advice} />
             </CoachCard>
           )}
-          <BrewThisBag bagId={bagId} advised={advice != null} />
+          <Button kind="text" onPress={() => navigation.navigate('BrewEditor', { bagId })}>
+            Log a brew without the timer
+          </Button>
         </Section>
       )}
       {best && (

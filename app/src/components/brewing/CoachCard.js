@@ -27,13 +27,15 @@ export function CoachCard({ advice, label = 'For the next cup', children }) {
           <Text variant="small" tone="muted" style={styles.name}>
             {move.name}
           </Text>
-          <Text variant="heading" tone="muted">
-            {move.from}
-          </Text>
-          <Icon name="arrow-forward" size={20} tone="muted" />
-          <Text variant="title" tone="primary">
-            {move.to}
-          </Text>
+          <View style={styles.line}>
+            <Text variant="heading" tone="muted">
+              {move.from}
+            </Text>
+            <Icon name="arrow-forward" size={20} tone="muted" />
+            <Text variant="title" tone="primary">
+              {move.to}
+            </Text>
+          </View>
         </View>
       )}
       <Text variant="small">{reason}</Text>

@@ -1,13 +1,17 @@
 import { countOf } from '@coffee-guide/domain/common/text';
-import { fitOf, leaningOf, VERDICTS } from '@coffee-guide/domain/fingerprint/fit';
+import { fitOf, leaningOf, VERDICTS, weightiest } from '@coffee-guide/domain/fingerprint/fit';
 import { MIN_NOTES } from '@coffee-guide/domain/fingerprint/weights';
 import { flavorName } from '@coffee-guide/domain/flavor/wheel';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePalate, useTastingsLoading } from '../../hooks/useTastings';
 import { colors, radius, space } from '../../theme';
+import { Button } from '../Button';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { usePrintedNotes } from './useWheelIdOf';
+
+const FIRST_REASONS = 3;
 
 const LOOKS = {
   great: { icon: 'favorite', tone: 'success', fill: colors.successFill },
@@ -25,6 +29,7 @@ const LEANINGS = {
 
 function Verdict({ notes, style }) {
   const palate = usePalate();
+  const [unfolded, setUnfolded] = useState(false);
   const fit = fitOf(notes, palate);
   if (!fit) {
     return (
@@ -34,6 +39,10 @@ function Verdict({ notes, style }) {
     );
   }
   const { icon, tone, fill } = LOOKS[fit.verdict];
+  const more = fit.reasons.length - FIRST_REASONS;
+  // One more reason takes no more room than the button would.
+  const folded = !unfolded && more > 1;
+  const reasons = folded ? weightiest(fit.reasons, FIRST_REASONS) : fit.reasons;
   return (
     <View style={[styles.card, { backgroundColor: fill }, style]}>
       <View style={styles.line}>
@@ -42,7 +51,7 @@ function Verdict({ notes, style }) {
           {VERDICTS[fit.verdict]}
         </Text>
       </View>
-      {fit.reasons.map(({ basis, labels, liking, why }) => (
+      {reasons.map(({ basis, labels, liking, why }) => (
         <View key={basis} style={styles.line}>
           <Icon {...LEANINGS[leaningOf(liking)]} size={20} />
           <View accessible style={styles.words}>
@@ -55,6 +64,11 @@ function Verdict({ notes, style }) {
           </View>
         </View>
       ))}
+      {folded && (
+        <Button kind="text" onPress={() => setUnfolded(true)} style={styles.more}>
+          {countOf(more, 'more reason')}
+        </Button>
+      )}
     </View>
   );
 }
@@ -76,4 +90,5 @@ const styles = StyleSheet.create({
   card: { gap: space.sm, padding: space.md, borderRadius: radius.md },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   words: { flex: 1 },
+  more: { marginVertical: -space.sm },
 });

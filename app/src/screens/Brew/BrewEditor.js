@@ -132,7 +132,7 @@ function BrewForm({ start, title, onSave, ...screen }) {
       />
       <SwitchRow
         label="Advanced mode"
-        hint="Score the cup in ten cupping categories"
+        hint="Score the cup in ten cupping categories."
         value={draft.advanced}
         onChange={(advanced) => patch({ advanced })}
       />

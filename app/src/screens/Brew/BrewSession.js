@@ -1,6 +1,6 @@
 import { durationText, timeOfDay } from '@coffee-guide/domain/brewing/duration';
 import { methodOf } from '@coffee-guide/domain/brewing/methods';
-import { finish, paceOf } from '@coffee-guide/domain/brewing/session';
+import { finish, paceOf, skip, stepBack } from '@coffee-guide/domain/brewing/session';
 import { scheduleOf, stepName } from '@coffee-guide/domain/brewing/steps';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
@@ -26,7 +26,12 @@ import { useSessionState } from './session/useSessionState';
 
 // Nobody watches a step this long: the screen may sleep, and it says when to come back.
 const UNATTENDED_SECONDS = 20 * 60;
+// After this much of such a step, a stray tap would cost time that cannot be given back.
+const WORTH_KEEPING_SECONDS = 60;
+// The width of an average character of the pour target, in ems.
+const TARGET_EM = 0.48;
 const SHORT_WINDOW = 700;
+const RESTING_SIZE = 26;
 const MUTED = z.boolean();
 
 const timeOfDayIn = (seconds) => timeOfDay(Date.now() + seconds * 1000);
@@ -57,11 +62,11 @@ function RunningSession({ session, navigation }) {
   const state = useSessionState(session, { smooth: true });
   useCues(state, muted);
 
-  const { index, leftSec } = state;
+  const { index, leftSec, inStepSec } = state;
+  const method = methodOf(session.plan.methodId);
   const schedule = scheduleOf(session.plan.steps);
   const [step, next] = schedule.slice(index);
-  const pourText = ({ scaleG }) =>
-    `${methodOf(session.plan.methodId).pourVerb} ${weight.label(scaleG)}`;
+  const pourText = ({ scaleG }) => `${method.pourVerb} ${weight.label(scaleG)}`;
   const paceG = paceOf(session.plan, step, state.progress);
   const unattended = leftSec > UNATTENDED_SECONDS;
   const short = height < SHORT_WINDOW;
@@ -69,6 +74,28 @@ function RunningSession({ session, navigation }) {
 
   let rest = step.scaleG ? `${weight.label(step.scaleG)} so far` : 'No water yet';
   if (unattended && state.phase === 'running') rest = `Come back at ${timeOfDayIn(leftSec)}`;
+
+  const target = step.addsG ? pourText(step) : rest;
+  const targetStyle = short ? styles.smallTarget : styles.target;
+  const fontSize = Math.min(
+    step.addsG ? targetStyle.fontSize : RESTING_SIZE,
+    (width - 2 * space.xl) / (target.length * TARGET_EM),
+  );
+
+  async function moveWithCare(how) {
+    const losesWait =
+      step.seconds > UNATTENDED_SECONDS &&
+      inStepSec >= WORTH_KEEPING_SECONDS &&
+      (how === stepBack || (how === skip && leftSec > 0));
+    const agreed =
+      !losesWait ||
+      (await confirm({
+        title: 'Leave this step?',
+        message: `It has run for ${durationText(inStepSec)}. If you come back, it starts again.`,
+        confirmLabel: 'Leave step',
+      }));
+    if (agreed) move(how);
+  }
 
   async function finishEarly() {
     if (
@@ -132,15 +159,16 @@ function RunningSession({ session, navigation }) {
             maxFontSizeMultiplier={1.1}
             adjustsFontSizeToFit
             numberOfLines={Platform.OS === 'web' ? undefined : 1}
-            style={[short ? styles.smallTarget : styles.target, !step.addsG && styles.resting]}
+            style={[targetStyle, { fontSize }]}
           >
-            {step.addsG ? pourText(step) : rest}
+            {target}
           </Text>
         </View>
         <Dial
           state={state}
           size={Math.min(width - 96, height * (short ? 0.3 : 0.33), 320)}
           pouring={step.addsG > 0}
+          shotOnly={method.timesShotOnly}
           pace={paceG && weight.label(paceG)}
         />
         <Text variant={short ? 'small' : 'body'} center style={[styles.words, styles.instruction]}>
@@ -164,7 +192,7 @@ function RunningSession({ session, navigation }) {
         <Controls
           state={state}
           waitsForTap={step.untilTap && state.phase !== 'leadIn'}
-          onMove={move}
+          onMove={moveWithCare}
           onDone={() => move(finish)}
         />
       </ActionBar>
@@ -202,7 +230,6 @@ const styles = StyleSheet.create({
   smallStep: { fontSize: 24, lineHeight: 30 },
   target: { fontSize: 44, lineHeight: 54 },
   smallTarget: { fontSize: 34, lineHeight: 42 },
-  resting: { fontSize: 26 },
   // Three lines are kept for it, so that the dial stays still from step to step.
   instruction: { minHeight: 66 },
   next: { flexDirection: 'row', alignItems: 'baseline', gap: space.sm, paddingBottom: space.xs },

@@ -1,4 +1,4 @@
-import { TASTE_WORDS } from '@coffee-guide/domain/brewing/coach/advice';
+import { adviceLine, TASTE_WORDS } from '@coffee-guide/domain/brewing/coach/advice';
 import { readValues, valuesDraft } from '@coffee-guide/domain/brewing/drafts/values';
 import { lastBrewLike } from '@coffee-guide/domain/brewing/history';
 import { methodLineFor } from '@coffee-guide/domain/brewing/describe';
@@ -42,7 +42,6 @@ function LastTime({ plan, onApply }) {
   const applied =
     VALUE_FIELDS.every((field) => plan[field] === advised[field]) &&
     (last.steepSec == null || steepSecondsOf(plan.steps) === steepSecondsOf(advised.steps));
-  const move = advice.move ? `: ${advice.move.from} → ${advice.move.to}` : '';
   return (
     <Notice
       kind={applied ? 'success' : 'info'}
@@ -50,7 +49,7 @@ function LastTime({ plan, onApply }) {
       actions={applied ? [] : [{ label: 'Use it', onPress: () => onApply(advised) }]}
     >
       Last time it was {TASTE_WORDS[last.taste].label.toLowerCase()}.
-      {advice.kind === 'keep' ? '' : ` ${advice.headline}${move}.`}
+      {advice.kind === 'keep' ? '' : ` ${adviceLine(advice)}.`}
     </Notice>
   );
 }
@@ -102,7 +101,7 @@ function Setup({ source, navigation }) {
         <BagField
           value={draft.bagId}
           onChange={(bagId) => patch({ bagId })}
-          hint={draft.bagId ? null : 'Choose one, and the coach learns from each cup of it'}
+          hint={draft.bagId ? null : 'Choose one, and the coach learns from each cup of it.'}
         />
         <LastTime plan={plan} onApply={apply} />
       </Section>

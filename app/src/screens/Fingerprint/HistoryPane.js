@@ -1,12 +1,13 @@
 import { countOf } from '@coffee-guide/domain/common/text';
 import {
   MIN_NOTES_TO_COMPARE,
+  leadOf,
   monthLabel,
   monthsOf,
   shiftsOf,
 } from '@coffee-guide/domain/fingerprint/history';
 import { sharesInWords } from '@coffee-guide/domain/fingerprint/summary';
-import { percent, ranked } from '@coffee-guide/domain/fingerprint/weights';
+import { percent } from '@coffee-guide/domain/fingerprint/weights';
 import { CATEGORIES } from '@coffee-guide/domain/flavor/wheel';
 import { memo, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -67,7 +68,7 @@ function Month({ month, noteCount, weights }) {
           {monthLabel(month)}
         </Text>
         <Text variant="caption" tone="muted">
-          {`${countOf(noteCount, 'note')} · ${weights ? `most: ${ranked(weights)[0].name}` : 'too few to chart'}`}
+          {`${countOf(noteCount, 'note')} · ${leadOf(weights)}`}
         </Text>
       </View>
       {weights && (

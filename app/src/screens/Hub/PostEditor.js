@@ -1,15 +1,18 @@
-import { POST_KINDS, TOPICS } from '@coffee-guide/domain/hub/rules';
+import { canPublish, POST_KINDS, TOPICS } from '@coffee-guide/domain/hub/rules';
 import { MAX_POST_BODY, postInput } from '@coffee-guide/domain/hub/schema';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useController, useForm, useWatch } from 'react-hook-form';
 import { client } from '../../client';
 import { Choice } from '../../components/Chip';
+import { EmptyState } from '../../components/EmptyState';
 import { Field } from '../../components/Field';
 import { FormScreen } from '../../components/FormScreen';
 import { confirm, toast } from '../../components/Overlays';
+import { Screen } from '../../components/Screen';
 import { FormText } from '../../components/TextField';
 import { newId } from '../../device/ids';
+import { useUser } from '../../hooks/useUser';
 import { openTab } from '../../navigation/openTab';
 import { NeedsConnection } from '../../components/NeedsConnection';
 import { PostPlaceholder, usePost } from './usePost';
@@ -113,12 +116,29 @@ function PostForm({ navigation, post }) {
   );
 }
 
+function ForExpertsOnly({ navigation }) {
+  return (
+    <Screen title="New post">
+      <EmptyState
+        icon="verified"
+        title="Only verified experts publish"
+        message="You can apply from the Hub."
+        actions={[{ label: 'Open the Hub', onPress: () => openTab(navigation, 'HubTab') }]}
+      />
+    </Screen>
+  );
+}
+
 export function PostEditor({ navigation, route }) {
+  const user = useUser();
   const postId = route.params?.postId;
   const { data, ...read } = usePost(postId);
   // Once open, the form stays, whatever a later read says: it may hold an hour's writing.
   const [post, setPost] = useState(data);
   if (data && !post) setPost(data);
+  const [allowed, setAllowed] = useState(false);
+  if (!allowed && canPublish(user)) setAllowed(true);
+  if (!postId && !allowed) return <ForExpertsOnly navigation={navigation} />;
   return postId && !post ? (
     <PostPlaceholder {...read} />
   ) : (

@@ -38,10 +38,10 @@ function Identity({ user, counts }) {
 function Stats() {
   const bags = useCollection('bags');
   const facts = [
-    { label: 'Brews', value: useCollection('brews').length },
-    { label: 'Bags', value: bags.length },
-    { label: 'Reviews', value: useCollection('reviews').length },
-    { label: 'Origins', value: useMemo(() => originCount(bags), [bags]) },
+    { label: 'Brew', value: useCollection('brews').length },
+    { label: 'Bag', value: bags.length },
+    { label: 'Review', value: useCollection('reviews').length },
+    { label: 'Origin', value: useMemo(() => originCount(bags), [bags]) },
   ];
   return (
     <View testID="own-stats" style={styles.stats}>
@@ -51,7 +51,7 @@ function Stats() {
             {value}
           </Text>
           <Text variant="caption" tone="muted">
-            {label}
+            {value === 1 ? label : `${label}s`}
           </Text>
         </View>
       ))}

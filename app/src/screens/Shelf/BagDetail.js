@@ -4,7 +4,7 @@ import { dayLabel } from '@coffee-guide/domain/common/days';
 import { countOf } from '@coffee-guide/domain/common/text';
 import { daysSinceRoast, mostTasted, sameCoffeeAgain } from '@coffee-guide/domain/shelf/rules';
 import { client } from '../../client';
-import { BagBrewHistory } from '../../components/brewing/BagBrewHistory';
+import { BagBrewHistory, BrewThisBag } from '../../components/brewing/BagBrewHistory';
 import { useUnits } from '../../components/brewing/useUnits';
 import { Button } from '../../components/Button';
 import { DetailScreen } from '../../components/DetailScreen';
@@ -77,6 +77,7 @@ export function BagDetail({ route, navigation }) {
 
   return (
     <DetailScreen
+      footer={active && <BrewThisBag bagId={bag.id} />}
       actions={
         <>
           <IconButton

@@ -6,7 +6,9 @@ import { client } from '../../client';
 import { FormScreen } from '../../components/FormScreen';
 import { toast } from '../../components/Overlays';
 import { FormText } from '../../components/TextField';
+import { isRefusal } from '../../data/errors';
 import { useShop } from '../../hooks/useShop';
+import { NoShop } from './NoShop';
 
 export function OfferingEditor({
   navigation,
@@ -14,7 +16,7 @@ export function OfferingEditor({
     params: { shopId },
   },
 }) {
-  const shop = useShop(shopId).data;
+  const { data: shop, error } = useShop(shopId);
   const form = useForm({
     resolver: zodResolver(offeringInput.pick({ text: true })),
     defaultValues: { text: '' },
@@ -26,6 +28,7 @@ export function OfferingEditor({
     navigation.popTo('ShopDetail', { shopId });
   }
 
+  if (isRefusal(error)) return <NoShop title="Add offering" error={error} />;
   return (
     <FormScreen title="Add offering" form={form} onSave={save}>
       <FormText

@@ -5,8 +5,10 @@ import { List } from '../../components/List';
 import { Photo } from '../../components/photo/Photo';
 import { Screen } from '../../components/Screen';
 import { Touchable } from '../../components/Touchable';
+import { isRefusal } from '../../data/errors';
 import { useShop } from '../../hooks/useShop';
 import { GalleryViewer } from './Cover';
+import { NoShop } from './NoShop';
 import { useGallery } from './useShopContent';
 
 export function ShopPhotos({ route: { params } }) {
@@ -14,6 +16,7 @@ export function ShopPhotos({ route: { params } }) {
   const gallery = useGallery(params.shopId);
   const [viewing, setViewing] = useState(null);
   const { items, loading, loadingMore, error, refresh, loadMore } = gallery;
+  if (isRefusal(error)) return <NoShop title="Photos" error={error} />;
   return (
     <Screen title={shop ? `Photos of ${shop.name}` : 'Photos'}>
       <List

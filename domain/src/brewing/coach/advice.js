@@ -38,7 +38,9 @@ const STRENGTH_TECHNIQUE = {
 /** The headline and the reason for a move, as `[down, up]`. */
 function wordsFor({ field, from, to }, taste, method, units) {
   const gap = roundTo(Math.abs(to - from), 2);
-  const weight = units.weight.label(gap);
+  // Taken from the two values as they are shown, so that rounding to ounces still adds up.
+  const { digits, unit } = units.weight;
+  const weight = `${roundTo(Math.abs(digits(to) - digits(from)), 2)} ${unit}`;
   const forStrength = taste === 'weak' || taste === 'strong';
   switch (field) {
     case 'tempC':
@@ -100,6 +102,9 @@ function changeAdvice(change, { taste }, method, units) {
     usedUp.length > 0 && `The ${fieldName(usedUp.at(-1), method).toLowerCase()} has no room left.`;
   const byRatio = field === 'doseG' || field === 'waterG';
   const then = bound && (byRatio ? 'At another ratio it was' : `At ${text(bound.value)} it was`);
+  // A whole level is a leap for espresso.
+  const levelsTooWide =
+    usedUp.includes('grindLevel') || (field === 'grindLevel' && method.timesShotOnly);
   const lesson =
     bound?.taste === 'right'
       ? `${then} just right, so go back to that.`
@@ -107,13 +112,17 @@ function changeAdvice(change, { taste }, method, units) {
         `${then} ${TASTE_WORDS[bound.taste].label.toLowerCase()}, so the best cup lies in between.`;
   return {
     headline,
-    reason: [CAUSES[taste], spent, lesson ?? why, usedUp.includes('grindLevel') && FINER_MOVES]
+    reason: [CAUSES[taste], spent, lesson ?? why, levelsTooWide && FINER_MOVES]
       .filter(Boolean)
       .join(' '),
     move: { name: fieldName(field, method), from: text(change.from), to: text(change.to) },
     changes: { [field]: change.to },
   };
 }
+
+/** Advice on one line. Its two values never part at a line's end. */
+export const adviceLine = ({ headline, move }) =>
+  move ? `${headline}: ${`${move.from} → ${move.to}`.replaceAll(' ', '\u00a0')}` : headline;
 
 /** `nextChange` in words: `{ kind, headline, reason }`, with `move` and `changes` for a number. */
 export function adviceFor(brew, earlier, units) {

@@ -1,5 +1,6 @@
 import { localDay } from '@coffee-guide/domain/common/days';
 import { arrangeShelf, roastAgeLabel } from '@coffee-guide/domain/shelf/rules';
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { BagThumb } from '../../../components/BagThumb';
 import { EmptyState } from '../../../components/EmptyState';
@@ -11,19 +12,28 @@ import { useCollection } from '../../../hooks/useCollection';
 import { useRow } from '../../../hooks/useRow';
 
 function BagSheet({ chosenId, onPick, onClose }) {
+  const navigation = useNavigation();
   const bags = useCollection('bags');
   const [query, setQuery] = useState('');
   const today = localDay(new Date());
   const items = ['active', 'finished'].flatMap((status) =>
     arrangeShelf(bags, { status, query, order: 'freshest' }),
   );
+  const addWith = (screen) => () => {
+    onClose();
+    navigation.push(screen);
+  };
   const empty = query ? (
     <EmptyState icon="search-off" title="No bag matches" message="Try its roaster or origin." />
   ) : (
     <EmptyState
       icon="shelves"
       title="Your shelf is empty"
-      message="Add a bag on the Shelf tab, and the coach can learn from each cup of it."
+      message="Add this coffee and choose it here, and the coach learns from each cup of it."
+      actions={[
+        { label: 'Scan a bag', icon: 'photo-camera', onPress: addWith('Scan') },
+        { label: 'Add manually', icon: 'add', onPress: addWith('BagEditor') },
+      ]}
     />
   );
   return (

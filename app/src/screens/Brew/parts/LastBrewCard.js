@@ -1,4 +1,4 @@
-import { TASTE_WORDS } from '@coffee-guide/domain/brewing/coach/advice';
+import { adviceLine, TASTE_WORDS } from '@coffee-guide/domain/brewing/coach/advice';
 import { brewName, valuesLine } from '@coffee-guide/domain/brewing/describe';
 import { whenLabel } from '@coffee-guide/domain/common/days';
 import { useNavigation } from '@react-navigation/native';
@@ -23,10 +23,14 @@ export function LastBrewCard({ brew }) {
       <Row
         leading={<MethodThumb methodId={brew.methodId} />}
         title={[brewName(brew), bag?.name].filter(Boolean).join(' · ')}
-        subtitle={`Last brew · ${whenLabel(brew.brewedAt, new Date())}\n${valuesLine(brew, units)}`}
+        subtitle={`Last brew · ${whenLabel(brew.brewedAt, new Date())}`}
         rating={brew.rating}
         onPress={() => navigation.navigate('BrewDetail', { brewId: brew.id })}
-      />
+      >
+        <Text variant="caption" tone="muted">
+          {valuesLine(brew, units)}
+        </Text>
+      </Row>
       <View style={styles.next}>
         {advice && advice.kind !== 'keep' && (
           <View style={styles.tip}>
@@ -34,8 +38,7 @@ export function LastBrewCard({ brew }) {
             <Text variant="small" style={styles.words}>
               It was {TASTE_WORDS[brew.taste].label.toLowerCase()}.{' '}
               <Text variant="small" weight="bold">
-                {advice.headline}
-                {advice.move && `: ${advice.move.from} → ${advice.move.to}`}
+                {adviceLine(advice)}
               </Text>
             </Text>
           </View>

@@ -59,7 +59,7 @@ function StepFields({ draft, index, errorOf, units, onChange }) {
       />
       <SwitchRow
         label="Wait for my tap"
-        hint="The timer stays on this step until you move on"
+        hint="The timer stays on this step until you move on."
         value={step.untilTap}
         onChange={edit('untilTap')}
       />
@@ -115,7 +115,7 @@ export function StepsEditor({ draft, errors, units, onChange }) {
     <View style={styles.editor}>
       <SwitchRow
         label="My own steps"
-        hint="Otherwise the timer follows the guide, scaled to your water"
+        hint="Otherwise the timer follows the guide, scaled to your water."
         value={draft.steps != null}
         onChange={switchOwnSteps}
       />

@@ -12,7 +12,7 @@ const LABEL = 'How did it taste?';
 /** Sour and bitter are easily confused, so each choice says how it feels. */
 export function TasteField({ value, onChange }) {
   return (
-    <Field label={LABEL} hint="Pick the one that stands out most. The coach works from this">
+    <Field label={LABEL} hint="Pick the one that stands out most. The coach works from this.">
       <View role="radiogroup" aria-label={LABEL} style={styles.grid}>
         {Object.entries(TASTE_WORDS).map(([taste, { label, hint }]) => {
           const chosen = taste === value;

@@ -17,8 +17,8 @@ function captionOf({ phase, leftSec }, pace) {
 }
 
 /** The step's progress ring around its time left. It is sized in points, so it ignores the text size. */
-export function Dial({ state, size, pouring, pace }) {
-  const { phase, leadInSec, leftSec, elapsedSec, progress } = state;
+export function Dial({ state, size, pouring, pace, shotOnly }) {
+  const { phase, leadInSec, leftSec, elapsedSec, timedSec, progress } = state;
   const time = phase === 'leadIn' ? String(leadInSec) : timeLeftText(leftSec);
   const fontSize = size * Math.min(0.31, 1.35 / time.length);
   let color = pouring ? colors.primary : colors.accent;
@@ -56,7 +56,7 @@ export function Dial({ state, size, pouring, pace }) {
         allowFontScaling={false}
         style={styles.digits}
       >
-        Total {clockText(elapsedSec)}
+        {shotOnly ? `Shot ${clockText(timedSec ?? 0)}` : `Total ${clockText(elapsedSec)}`}
       </Text>
     </View>
   );
