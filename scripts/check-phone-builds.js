@@ -43,6 +43,8 @@ for (const use of ['Camera', 'LocationWhenInUse', 'Motion', 'PhotoLibrary']) {
 assert.doesNotMatch(infoPlist, /Microphone|LocationAlways|FaceID|UIBackgroundModes/);
 assert.doesNotMatch(generated('ios/CoffeeGuide/CoffeeGuide.entitlements'), /aps-environment/);
 assert.match(granted, /permission\.CAMERA/);
+assert.match(granted, /HIGH_SAMPLING_RATE_SENSORS/);
+assert.match(granted, /fullBackupContent=.@xml\/secure_store/);
 assert.doesNotMatch(granted, /RECORD_AUDIO|BACKGROUND_LOCATION|FOREGROUND_SERVICE/);
 assert.match(generated('android/gradle.properties'), /AsyncStorage_db_size_in_MB=\d{3}/);
 console.log('Both phone bundles export, and the native projects ask only for what the app uses.');
