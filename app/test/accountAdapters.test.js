@@ -6,7 +6,6 @@ import * as SecureStore from 'expo-secure-store';
 import { shareAsync } from 'expo-sharing';
 import { hide } from 'expo-splash-screen';
 import { openAuthSessionAsync } from 'expo-web-browser';
-import { getStateFromPath } from '@react-navigation/native';
 import { PHONE_RETURN_URL, PHONE_STATE_PREFIX } from '@coffee-guide/domain/accounts/providers';
 import { reportCrash, startCrashReports } from '../src/device/crashReports';
 import { useLaunch } from '../src/device/launch';
@@ -72,7 +71,7 @@ describe('a provider’s sign-in', () => {
 
   test('returns by a link that opens no screen', () => {
     const path = `${PHONE_RETURN_URL}?code=7`.replace(linking.prefixes[0], '');
-    expect(getStateFromPath(path, linking.config)).toBeUndefined();
+    expect(linking.getStateFromPath(path, linking.config)).toBeUndefined();
   });
 });
 

@@ -12,6 +12,7 @@ import {
   TextInput,
   View,
 } from 'react-native';
+import { Button } from '../src/components/Button';
 import { DetailScreen } from '../src/components/DetailScreen';
 import { Field } from '../src/components/Field';
 import { FormScreen } from '../src/components/FormScreen';
@@ -19,6 +20,7 @@ import { Notice } from '../src/components/Notice';
 import { confirm, Overlays, toast } from '../src/components/Overlays';
 import { DragArea, ScrollBody } from '../src/components/ScrollBody';
 import { Sheet } from '../src/components/Sheet';
+import { TextField } from '../src/components/TextField';
 import { DayInput } from '../src/device/DayInput';
 
 const IS_IOS = Platform.OS === 'ios';
@@ -104,6 +106,40 @@ test('a screen reader says each error once, and no other notice', () => {
     'Not sent. Too long',
     'Dose 5–40 g',
   ]);
+});
+
+test('a double tap presses one button twice, but never the one that took its place', () => {
+  const pressed = [];
+  render(
+    <View>
+      {['Brew', 'Start'].map((name) => (
+        <Button key={name} onPress={() => pressed.push(name)}>
+          {name}
+        </Button>
+      ))}
+    </View>,
+  );
+  const tap = (name, timestamp, pageY = 800) =>
+    fireEvent.press(screen.getByText(name), { nativeEvent: { timestamp, pageX: 200, pageY } });
+  tap('Brew', 0);
+  tap('Brew', 150);
+  tap('Start', 300);
+  expect(pressed).toEqual(['Brew', 'Brew']);
+  tap('Start', 700);
+  tap('Brew', 800, 700);
+  expect(pressed.slice(2)).toEqual(['Start', 'Brew']);
+});
+
+test('a form’s problem goes as soon as it is fixed', () => {
+  render(inStack(<FormScreen title="Form" problem="Dose 5–40 g" />));
+  expect(screen.getByText('Dose 5–40 g')).toBeVisible();
+  screen.rerender(inStack(<FormScreen title="Form" />));
+  expect(screen.queryByText('Dose 5–40 g')).toBeNull();
+});
+
+test('an empty field shows its unit', async () => {
+  render(<TextField label="Weight" unit="oz" value="" />);
+  expect(await screen.findByText('oz')).toBeVisible();
 });
 
 describe('a day', () => {

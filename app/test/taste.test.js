@@ -7,7 +7,7 @@ import {
   wholeView,
 } from '@coffee-guide/domain/flavor/layout';
 import { pointAt } from '@coffee-guide/domain/flavor/polar';
-import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { shareAsync } from 'expo-sharing';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
@@ -21,6 +21,8 @@ jest.mock('expo-file-system', () => ({
   Paths: { cache: 'file:///cache' },
   File: jest.fn((folder, name) => ({ uri: `${folder}/${name}`, write: mockWrite })),
 }));
+
+jest.useFakeTimers();
 
 const segment = (id) => SEGMENTS.find((each) => each.id === id);
 
@@ -43,20 +45,22 @@ test('a tap opens a category of the wheel, and the next one chooses a note', asy
   fireEvent(screen.getByTestId('flavor-wheel'), 'layout', { nativeEvent: { layout } });
 
   tapOn('floral', wholeView(layout.width, layout.height), 0);
-  await screen.findByTestId('term:floral/floral/rose', { includeHiddenElements: true });
-  expect(onToggle).not.toHaveBeenCalled();
+  expect(
+    screen.getByTestId('term:floral/floral/rose', { includeHiddenElements: true }),
+  ).toBeTruthy();
+  const tapOnRose = () =>
+    tapOn(
+      'floral/floral/rose',
+      closeView(layout.width, layout.height),
+      facing(segment('floral').middle),
+    );
   // A tap during the zoom is ignored.
-  await waitFor(
-    () => {
-      tapOn(
-        'floral/floral/rose',
-        closeView(layout.width, layout.height),
-        facing(segment('floral').middle),
-      );
-      expect(onToggle.mock.calls).toEqual([['floral/floral/rose']]);
-    },
-    { timeout: 10_000 },
-  );
+  await act(() => jest.advanceTimersByTimeAsync(50));
+  tapOnRose();
+  expect(onToggle).not.toHaveBeenCalled();
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+  tapOnRose();
+  expect(onToggle.mock.calls).toEqual([['floral/floral/rose']]);
 });
 
 test('a slider’s float becomes a quarter point', async () => {

@@ -1,6 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 import { StyleSheet } from 'react-native';
+import { useLeaveWarning } from '../device/leaveWarning';
 import { useAction } from '../hooks/useAction';
 import { space } from '../theme';
 import { Button } from './Button';
@@ -13,6 +14,7 @@ import { ScrollBody } from './ScrollBody';
  * A form with a full-width Save. `onSave` and `onDelete` do the write and then navigate; if they
  * throw, the form stays open with the error. Leaving while `dirty` asks first. Pass a
  * react-hook-form `form` and `onSave` gets its valid values, and `dirty` defaults to the form's.
+ * `problem` shows above Save for as long as it is given.
  */
 export function FormScreen({
   form,
@@ -20,6 +22,7 @@ export function FormScreen({
   onSave,
   saveLabel = 'Save',
   saveDisabled,
+  problem,
   onDelete,
   deleteLabel = 'Delete',
   children,
@@ -38,6 +41,7 @@ export function FormScreen({
     }
   });
 
+  useLeaveWarning(Boolean(dirty));
   usePreventRemove(Boolean(dirty), async ({ data }) => {
     const leave =
       finishing.current ||
@@ -53,7 +57,8 @@ export function FormScreen({
   const save = form ? form.handleSubmit(onSave) : onSave;
   const hasInvalidField =
     form?.formState.isSubmitted && Object.keys(form.formState.errors).length > 0;
-  const problem = action.error ?? (hasInvalidField ? 'Check the fields marked in red.' : null);
+  const notice =
+    problem || action.error || (hasInvalidField ? 'Check the fields marked in red.' : null);
 
   return (
     <Screen {...screen}>
@@ -61,7 +66,7 @@ export function FormScreen({
         contentContainerStyle={styles.fields}
         footer={
           <>
-            {problem ? <Notice kind="error">{problem}</Notice> : null}
+            {notice ? <Notice kind="error">{notice}</Notice> : null}
             <Button busy={action.busy} disabled={saveDisabled} onPress={() => action.run(save)}>
               {saveLabel}
             </Button>

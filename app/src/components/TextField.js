@@ -1,5 +1,5 @@
 import { useController } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { TextInput } from 'react-native-paper';
 import { colors, radius, space } from '../theme';
 import { Field } from './Field';
@@ -25,22 +25,30 @@ export function TextField({
   );
   return (
     <Field label={label} hint={hint} error={error} aside={aside ?? count}>
-      <TextInput
-        mode="outlined"
-        aria-label={label}
-        aria-invalid={Boolean(error)}
-        value={value}
-        onChangeText={onChange}
-        error={Boolean(error)}
-        multiline={multiline}
-        placeholderTextColor={colors.muted}
-        right={unit && <TextInput.Affix text={unit} />}
-        outlineStyle={styles.outline}
-        contentStyle={multiline ? styles.manyLines : styles.oneLine}
-        style={multiline ? styles.tallBox : styles.box}
-        dense
-        {...input}
-      />
+      <View style={styles.holder}>
+        <TextInput
+          mode="outlined"
+          aria-label={label}
+          accessibilityHint={error || unit}
+          aria-invalid={Boolean(error)}
+          value={value}
+          onChangeText={onChange}
+          error={Boolean(error)}
+          multiline={multiline}
+          placeholderTextColor={colors.muted}
+          outlineStyle={styles.outline}
+          contentStyle={[multiline ? styles.manyLines : styles.oneLine, unit && styles.besideUnit]}
+          style={multiline ? styles.tallBox : styles.box}
+          dense
+          {...input}
+        />
+        {/* Paper's own affix hides while the box is empty. */}
+        {unit ? (
+          <Text tone="muted" maxFontSizeMultiplier={1.3} style={styles.unit}>
+            {unit}
+          </Text>
+        ) : null}
+      </View>
     </Field>
   );
 }
@@ -64,6 +72,9 @@ export function FormText({ form, name, ...props }) {
 }
 
 const styles = StyleSheet.create({
+  holder: { justifyContent: 'center' },
+  unit: { position: 'absolute', right: space.lg, pointerEvents: 'none' },
+  besideUnit: { paddingRight: 48 },
   outline: { borderRadius: radius.sm },
   box: { height: 48 },
   tallBox: { minHeight: 112 },

@@ -1,13 +1,26 @@
+import { useId } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
+import { isDoubleTap } from '../device/doubleTap';
 import { TOUCH_SIZE } from '../theme';
 
+let last = { control: null, tap: {} };
+
+/** The second half of a double tap must not press what the first half put under the finger. */
+function takesTap(control, tap = {}) {
+  if (control !== last.control && isDoubleTap(last.tap, tap)) return false;
+  last = { control, tap };
+  return true;
+}
+
 /** The base of every control: big enough for a thumb, and it shows the press. */
-export function Touchable({ label, role = 'button', disabled, style, ...props }) {
+export function Touchable({ label, role = 'button', disabled, onPress, style, ...props }) {
+  const control = useId();
   return (
     <Pressable
       role={role}
       aria-label={label}
       disabled={disabled}
+      onPress={(event) => takesTap(control, event?.nativeEvent) && onPress?.(event)}
       style={({ pressed }) => [
         styles.target,
         style,

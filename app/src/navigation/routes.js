@@ -1,3 +1,5 @@
+import { getStateFromPath } from '@react-navigation/native';
+
 export const TABS = [
   { name: 'MapTab', path: '', title: 'Map', icon: 'map' },
   { name: 'BrewTab', path: 'brew', title: 'Brew', icon: 'coffee-maker' },
@@ -6,41 +8,56 @@ export const TABS = [
   { name: 'ProfileTab', path: 'profile', title: 'Profile', icon: 'person' },
 ];
 
-/** The screens pushed above the tabs. laterScreens.js says where each one's code is. */
-export const STACK = [
-  { name: 'AddShop', path: 'add-cafe', title: 'Add a café' },
-  { name: 'ShopDetail', path: 'cafes/:shopId', title: 'Café' },
-  { name: 'ReviewEditor', path: 'cafes/:shopId/review', title: 'Review' },
-  { name: 'ShopPhotos', path: 'cafes/:shopId/photos', title: 'Photos' },
-  { name: 'OfferingEditor', path: 'cafes/:shopId/offering', title: 'Add offering' },
-  { name: 'AR', path: 'look-around', title: 'Look around' },
-  { name: 'Guide', path: 'guides/:methodId', title: 'Guide' },
-  { name: 'RecipeDetail', path: 'recipes/:recipeId', title: 'Recipe' },
-  { name: 'RecipeEditor', path: 'recipe-editor', title: 'Recipe' },
-  { name: 'BrewSetup', path: 'get-ready', title: 'Get ready' },
-  { name: 'BrewSession', path: 'timer/:sessionId', title: 'Timer' },
-  { name: 'BrewEditor', path: 'log', title: 'Log a brew' },
-  { name: 'BrewDetail', path: 'brews/:brewId', title: 'Brew' },
-  { name: 'BrewHistory', path: 'brews', title: 'Brew history' },
-  { name: 'BagEditor', path: 'bag-editor', title: 'Bag' },
-  { name: 'BagDetail', path: 'bags/:bagId', title: 'Bag' },
-  { name: 'Scan', path: 'scan', title: 'Scan a bag' },
-  { name: 'MyPosts', path: 'my-posts', title: 'My posts' },
-  { name: 'Post', path: 'posts/:postId', title: 'Post' },
-  { name: 'PostEditor', path: 'write', title: 'Write a post' },
-  { name: 'ExpertApplication', path: 'apply', title: 'Apply as an expert' },
-  { name: 'Feed', path: 'friends', title: 'Friends' },
-  { name: 'UserProfile', path: 'people/:userId', title: 'Profile' },
-  { name: 'Followers', path: 'followers', title: 'Followers' },
-  { name: 'Report', path: 'report/:targetType/:targetId', title: 'Report' },
-  { name: 'Moderation', path: 'moderation', title: 'Moderation' },
-  { name: 'Fingerprint', path: 'fingerprint', title: 'Flavor fingerprint' },
-  { name: 'FlavorCategory', path: 'fingerprint/:categoryId', title: 'Flavor category' },
-  { name: 'Settings', path: 'settings', title: 'Settings' },
-  { name: 'ProfileEditor', path: 'settings/profile', title: 'Your profile' },
-  { name: 'Credits', path: 'credits', title: 'Credits' },
-  { name: 'Unsent', path: 'unsent', title: 'Unsent changes' },
-];
+// The screens pushed above each tab. laterScreens.js says where each one's code is.
+const ABOVE = {
+  MapTab: [
+    { name: 'AddShop', path: 'add-cafe', title: 'Add a café' },
+    { name: 'ShopDetail', path: 'cafes/:shopId', title: 'Café' },
+    { name: 'ReviewEditor', path: 'cafes/:shopId/review', title: 'Review' },
+    { name: 'ShopPhotos', path: 'cafes/:shopId/photos', title: 'Photos' },
+    { name: 'OfferingEditor', path: 'cafes/:shopId/offering', title: 'Add offering' },
+    { name: 'AR', path: 'look-around', title: 'Look around' },
+  ],
+  BrewTab: [
+    { name: 'Guide', path: 'guides/:methodId', title: 'Guide' },
+    { name: 'RecipeDetail', path: 'recipes/:recipeId', title: 'Recipe' },
+    { name: 'RecipeEditor', path: 'recipe-editor', title: 'Recipe' },
+    { name: 'BrewSetup', path: 'get-ready', title: 'Get ready' },
+    { name: 'BrewSession', path: 'timer/:sessionId', title: 'Timer' },
+    { name: 'BrewEditor', path: 'log', title: 'Log a brew' },
+    { name: 'BrewDetail', path: 'brews/:brewId', title: 'Brew' },
+    { name: 'BrewHistory', path: 'brews', title: 'Brew history' },
+  ],
+  ShelfTab: [
+    { name: 'BagEditor', path: 'bag-editor', title: 'Bag' },
+    { name: 'BagDetail', path: 'bags/:bagId', title: 'Bag' },
+    { name: 'Scan', path: 'scan', title: 'Scan a bag' },
+  ],
+  HubTab: [
+    { name: 'MyPosts', path: 'my-posts', title: 'My posts' },
+    { name: 'Post', path: 'posts/:postId', title: 'Post' },
+    { name: 'PostEditor', path: 'write', title: 'Write a post' },
+    { name: 'ExpertApplication', path: 'apply', title: 'Apply as an expert' },
+  ],
+  ProfileTab: [
+    { name: 'Feed', path: 'friends', title: 'Friends' },
+    { name: 'UserProfile', path: 'people/:userId', title: 'Profile' },
+    { name: 'Followers', path: 'followers', title: 'Followers' },
+    { name: 'Report', path: 'report/:targetType/:targetId', title: 'Report' },
+    { name: 'Moderation', path: 'moderation', title: 'Moderation' },
+    { name: 'Fingerprint', path: 'fingerprint', title: 'Flavor fingerprint' },
+    { name: 'FlavorCategory', path: 'fingerprint/:categoryId', title: 'Flavor category' },
+    { name: 'Settings', path: 'settings', title: 'Settings' },
+    { name: 'ProfileEditor', path: 'settings/profile', title: 'Your profile' },
+    { name: 'Credits', path: 'credits', title: 'Credits' },
+    { name: 'Unsent', path: 'unsent', title: 'Unsent changes' },
+  ],
+};
+
+export const STACK = Object.values(ABOVE).flat();
+
+const tabUnder = (screen) =>
+  Object.keys(ABOVE).find((tab) => ABOVE[tab].some(({ name }) => name === screen));
 
 const pathsOf = (routes) => Object.fromEntries(routes.map(({ name, path }) => [name, path]));
 
@@ -50,5 +67,12 @@ export const linking = {
     // Keeps the tabs under a screen opened by link or reload, so Back has somewhere to go.
     initialRouteName: 'Tabs',
     screens: { Tabs: { screens: pathsOf(TABS) }, ...pathsOf(STACK) },
+  },
+  getStateFromPath(path, config) {
+    const state = getStateFromPath(path, config);
+    const [tabs, pushed] = state?.routes ?? [];
+    if (!pushed) return state;
+    const under = { routes: [{ name: tabUnder(pushed.name) }] };
+    return { ...state, routes: [{ ...tabs, state: under }, pushed] };
   },
 };

@@ -1,0 +1,2 @@
+/** A browser counts the clicks itself. */
+export const isDoubleTap = (before, tap) => tap.detail > 1;
