@@ -1,5 +1,6 @@
+import { DAY_MS } from './common/days.js';
+
 const MINUTE_MS = 60_000;
-const DAY_MS = 24 * 60 * MINUTE_MS;
 
 export const MAX_BODY_BYTES = 256 * 1024;
 export const MAX_PHOTO_BYTES = 12 * 1024 * 1024;

@@ -4,9 +4,8 @@ import { sql } from 'kysely';
 import { currentSchema } from './db/open.js';
 
 const RECONNECT_MS = 500;
-const SQLITE_POLL_MS = 250;
 
-/** Sent when another process may have changed data unannounced. Drop what you have cached. */
+/** Sent after a gap in which other processes' events could not be heard. */
 export const EVENTS_MISSED = 'events-missed';
 
 /** PostgreSQL carries events between processes with LISTEN and NOTIFY. */
@@ -49,30 +48,16 @@ async function postgresLink({ db, config, log, deliver }) {
   };
 }
 
-/** SQLite carries no events, but it can tell that another process has written. */
-async function sqliteLink({ db, config, log, deliver }) {
-  if (config.inMemory) return {};
-  const readVersion = async () => (await sql`pragma data_version`.execute(db)).rows[0].data_version;
-  let seen = await readVersion();
-  async function poll() {
-    const version = await readVersion();
-    if (version !== seen) deliver(EVENTS_MISSED);
-    seen = version;
-  }
-  const timer = setInterval(() => poll().catch((error) => log.warn(error)), SQLITE_POLL_MS).unref();
-  return { close: () => clearInterval(timer) };
-}
-
-export async function openEvents({ db, config, log = console }) {
+export async function openEvents({ db, config, log }) {
   const emitter = new EventEmitter().setMaxListeners(0);
   const deliver = (topic, payload) => emitter.emit(topic, payload);
-  const link = await (config.databaseUrl ? postgresLink : sqliteLink)({ db, config, log, deliver });
+  const link = config.databaseUrl ? await postgresLink({ db, config, log, deliver }) : null;
 
   return {
     /** Call after the commit, with under 7 kB of JSON. This process hears it at once. */
     async publish(topic, payload) {
       deliver(topic, payload);
-      await link.send?.(topic, payload).catch((error) => log.error(error));
+      await link?.send(topic, payload).catch((error) => log.error(error));
     },
 
     /** Gives a function that unsubscribes. A handler's failure is logged and goes no further. */
@@ -90,7 +75,7 @@ export async function openEvents({ db, config, log = console }) {
 
     async close() {
       emitter.removeAllListeners();
-      await link.close?.();
+      await link?.close();
     },
   };
 }

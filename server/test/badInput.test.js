@@ -124,3 +124,10 @@ test('broken multipart bodies are refused', async () => {
     }
   }
 });
+
+test('reading by an id that was cut off finds nothing', async (t) => {
+  const ann = await (await startServer({ t })).signIn();
+  for (const things of ['posts', 'users', 'shops', 'media']) {
+    assert.equal((await ann.get(`/${things}/7f602e48-9e`)).status, 404, things);
+  }
+});

@@ -1,9 +1,10 @@
+import { DAY_MS } from '@coffee-guide/domain/common/days';
 import { photoKeysOf } from './collections.js';
 import { isRefusal, PlainError } from './errors.js';
 import { createLocalValues } from './localValues.js';
 
 // Long enough for a form that was left open with a new photo in it.
-const KEEP_UNUSED_MS = 7 * 24 * 60 * 60 * 1000;
+const KEEP_UNUSED_MS = 7 * DAY_MS;
 
 export const mediaPath = (key, size) => `/media/${key}${size === 'thumb' ? '?size=thumb' : ''}`;
 

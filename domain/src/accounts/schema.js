@@ -34,8 +34,8 @@ export const profileInput = z.object({
 
 export const profileChanges = changesTo(profileInput);
 
-export const ROLES = ['member', 'expert', 'moderator'];
-export const EXPERT_STATUSES = ['none', 'pending', 'verified', 'rejected'];
+const ROLES = ['member', 'expert', 'moderator'];
+const EXPERT_STATUSES = ['none', 'pending', 'verified', 'rejected'];
 
 /** A user as they see themselves. The name and home are null until the first run is done. */
 export const account = z.object({

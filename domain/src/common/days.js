@@ -1,5 +1,6 @@
 // A day is a calendar date, `YYYY-MM-DD`, with no time zone.
-const DAY_MS = 86_400_000;
+export const HOUR_MS = 3_600_000;
+export const DAY_MS = 24 * HOUR_MS;
 const MONTHS = ['Jan', 'Feb', 'Mar', 'Apr', 'May', 'Jun', 'Jul', 'Aug', 'Sep', 'Oct', 'Nov', 'Dec'];
 
 const utcDay = (ms) => new Date(ms).toISOString().slice(0, 10);
@@ -8,7 +9,7 @@ const utcDay = (ms) => new Date(ms).toISOString().slice(0, 10);
 export const localDay = (date) => utcDay(date.getTime() - date.getTimezoneOffset() * 60_000);
 
 /** The furthest date that is today somewhere (UTC+14), for a server that cannot know the user's zone. */
-export const latestToday = (date) => utcDay(date.getTime() + 14 * 3_600_000);
+export const latestToday = (date) => utcDay(date.getTime() + 14 * HOUR_MS);
 
 export const daysBetween = (from, to) => (Date.parse(to) - Date.parse(from)) / DAY_MS;
 

@@ -24,6 +24,10 @@ export const stars = (label) => wholeBetween(1, 5, `Rate ${label} from 1 to 5`);
 export const latitude = between(-90, 90, 'Latitude −90 to 90');
 export const longitude = between(-180, 180, 'Longitude −180 to 180');
 
+/** A number in a query string. An empty one is refused, where Number('') would make it 0. */
+export const queryNumber = (field) =>
+  z.preprocess((value) => (typeof value === 'string' && value.trim() ? +value : value), field);
+
 export const day = z.iso.date('Use a real date, as YYYY-MM-DD');
 
 /** Stored in UTC with milliseconds, so that instants sort as text. */

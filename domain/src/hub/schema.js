@@ -3,7 +3,7 @@ import { requiredText, text } from '../common/fields.js';
 import { POST_KINDS, TOPICS } from './rules.js';
 import { videoSource } from './video.js';
 
-export const MAX_POST_TITLE = 120;
+const MAX_POST_TITLE = 120;
 export const MAX_POST_BODY = 20_000;
 export const MAX_CREDENTIALS = 1000;
 

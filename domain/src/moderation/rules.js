@@ -1,4 +1,4 @@
-export const REPORTERS_TO_HIDE = 3;
+const REPORTERS_TO_HIDE = 3;
 
 export const canModerate = (user) => user?.role === 'moderator';
 

@@ -1,9 +1,10 @@
+import { DAY_MS } from '../common/days.js';
 import { fold } from '../common/text.js';
 
 export const OFFERING_DAYS = 14;
 export const OFFERINGS_ON_A_CARD = 3;
 
-const LIFE_MS = OFFERING_DAYS * 24 * 60 * 60 * 1000;
+const LIFE_MS = OFFERING_DAYS * DAY_MS;
 
 export const offeringExpiry = (createdAt) =>
   new Date(Date.parse(createdAt) + LIFE_MS).toISOString();

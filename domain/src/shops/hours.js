@@ -1,7 +1,6 @@
-import { dayLabel, daysBetween } from '../common/days.js';
+import { dayLabel, daysBetween, DAY_MS } from '../common/days.js';
 
 const MINUTE_MS = 60_000;
-const DAY_MS = 86_400_000;
 const CLOSING_SOON_MS = 30 * MINUTE_MS;
 const WEEKDAYS = ['Sunday', 'Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday'];
 

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { between, day, latitude, listOf, longitude } from '../common/fields.js';
+import { between, day, latitude, listOf, longitude, queryNumber } from '../common/fields.js';
 import { fold } from '../common/text.js';
 import { metresBetween } from '../common/geo.js';
 import { DEFAULT_RADIUS_M, MAX_RADIUS_M } from '../limits.js';
@@ -47,10 +47,6 @@ export const shopDetail = shop.extend({
     .nullable()
     .describe("Seven days from the shop's today. Null without readable hours"),
 });
-
-// An empty value must be refused, where Number('') would make it 0.
-const queryNumber = (field) =>
-  z.preprocess((value) => (typeof value === 'string' && value.trim() ? +value : value), field);
 
 export const nearbyQuery = z.object({
   lat: queryNumber(latitude),

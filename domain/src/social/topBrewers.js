@@ -1,3 +1,4 @@
+import { DAY_MS } from '../common/days.js';
 import { boundsAround, metresBetween } from '../common/geo.js';
 
 export const TOP_BREWERS = { radiusM: 25_000, minBrews: 20, days: 90, listed: 20 };
@@ -11,7 +12,7 @@ const onGrid = (degrees) => Math.round(degrees * GRID_STEPS_A_DEGREE) / GRID_STE
 export const coarsely = ({ lat, lng }) => ({ lat: onGrid(lat), lng: onGrid(lng) });
 
 export const brewsCountFrom = (now) =>
-  new Date(now.getTime() - TOP_BREWERS.days * 86_400_000).toISOString();
+  new Date(now.getTime() - TOP_BREWERS.days * DAY_MS).toISOString();
 
 export const livesNear = (position, { homeLat, homeLng }) =>
   metresBetween(position, coarsely({ lat: homeLat, lng: homeLng })) <= TOP_BREWERS.radiusM;

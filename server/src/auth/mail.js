@@ -1,14 +1,13 @@
 import { CODE_LIFETIME_MS } from '@coffee-guide/domain/limits';
+import { isLoopback } from '../http/loopback.js';
 import { Refusal } from '../http/refusals.js';
 
 // nodemailer waits up to ten minutes by default, and somebody is watching a spinner.
 const TIMEOUTS = { connectionTimeout: 8000, greetingTimeout: 8000, socketTimeout: 15_000 };
-const LOOPBACK = ['localhost', '127.0.0.1', '[::1]'];
 
 /** On `smtp:`, nodemailer would send the password in the clear to a server that offers no TLS. */
 export function transportOptions(url) {
-  const { password, hostname } = new URL(url);
-  return { url, ...TIMEOUTS, requireTLS: Boolean(password) && !LOOPBACK.includes(hostname) };
+  return { url, ...TIMEOUTS, requireTLS: Boolean(new URL(url).password) && !isLoopback(url) };
 }
 
 function senderOf({ mailFrom, publicUrl, smtpUrl }) {

@@ -16,7 +16,7 @@ function addRoutes(app, collection) {
     const target = { collection, id, userId: user.id, now: app.now() };
     const { row, changed, etagBefore, etagAfter } = await write(app.db, target, body);
     if (changed && kind) {
-      await app.events.publish('activity', { kind, id, userId: user.id, removed: !row });
+      await app.events.publish('activity', { kind, id, userId: user.id });
     }
     // A device whose copy was current can apply the row itself and skip reading everything again.
     reply.headers({ 'x-etag-before': etagBefore, 'x-etag-after': etagAfter });

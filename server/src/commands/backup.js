@@ -3,11 +3,11 @@ import { copyFile, mkdir, mkdtemp, open, readdir, rename, rm } from 'node:fs/pro
 import path from 'node:path';
 import { sql } from 'kysely';
 import { countOf } from '@coffee-guide/domain/common/text';
+import { inSlices } from '../db/batch.js';
 import { copyRows } from '../db/copy.js';
 import { connect, migrate } from '../db/open.js';
 import { requireSqliteFile, sqliteFile } from '../db/sqlite.js';
 import { PHOTO_SIZES, photoFile } from '../media/files.js';
-import { inSlices } from '../shops/cells.js';
 
 // No migration runs here: a backup made just before an upgrade must leave the data as it is.
 async function withDatabase(config, work) {

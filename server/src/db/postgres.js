@@ -1,4 +1,4 @@
-import { CompiledQuery, PostgresDialect } from 'kysely';
+import { PostgresDialect } from 'kysely';
 import pg from 'pg';
 
 const CONNECT_TIMEOUT_MS = 5000;
@@ -31,8 +31,9 @@ function giveUpOnSilence(pool, limitMs) {
   );
   pool.on('acquire', (client) => client.connection.stream.setTimeout(limitMs));
   pool.on('release', (_, client) => client.connection.stream.setTimeout(0));
-  const setting = CompiledQuery.raw(`set idle_in_transaction_session_timeout = ${limitMs}`);
-  return (connection) => connection.executeQuery(setting);
+  // Not Kysely's `onCreateConnection`, which never gives back a connection that fails in it.
+  pool.options.verify = (client, done) =>
+    client.query(`set idle_in_transaction_session_timeout = ${limitMs}`, done);
 }
 
 export function postgresDialect({ databaseUrl, silenceLimitMs }, log) {
@@ -42,6 +43,6 @@ export function postgresDialect({ databaseUrl, silenceLimitMs }, log) {
   pool.on('error', reportLoss);
   pool.on('acquire', (client) => client.on('error', reportLoss));
   pool.on('release', (_, client) => client.off('error', reportLoss));
-  const onCreateConnection = silenceLimitMs && giveUpOnSilence(pool, silenceLimitMs);
-  return new PostgresDialect({ pool, onCreateConnection });
+  if (silenceLimitMs) giveUpOnSilence(pool, silenceLimitMs);
+  return new PostgresDialect({ pool });
 }

@@ -108,21 +108,4 @@ export default async function followRoutes(app) {
     followerId,
     followeeId,
   }));
-
-  // A public account has no requests: those that were waiting become followers.
-  events.subscribe('user-changed', async ({ userId }) => {
-    const isPublic = db
-      .selectFrom('users')
-      .select('id')
-      .where('id', '=', userId)
-      .where('privacy', '=', 'public');
-    const accepted = await db
-      .updateTable('follows')
-      .set({ status: 'accepted' })
-      .where('followeeId', 'in', isPublic)
-      .where('status', '=', 'pending')
-      .returning(['followerId', 'followeeId'])
-      .execute();
-    for (const follow of accepted) await announce(follow);
-  });
 }

@@ -1,4 +1,4 @@
-import { Refusal } from './refusals.js';
+import { notFound, Refusal } from './refusals.js';
 
 // PostgreSQL's connection, resource and shutdown classes, a busy SQLite, and failed sockets.
 const UNAVAILABLE_CODE =
@@ -19,9 +19,13 @@ function describeValidation(issues) {
   return { message: issues[0].message, fields };
 }
 
-function answerTo(error) {
+function answerTo(error, { method }) {
   if (error instanceof Refusal) {
     return [error.statusCode, { message: error.message, fields: error.fields }];
+  }
+  // A link that was cut off leads nowhere, and trying again would not help.
+  if (error.validationContext === 'params' && method === 'GET') {
+    return answerTo(notFound('That address'), { method });
   }
   if (error.validation) return [400, describeValidation(error.validation)];
   if (error.statusCode >= 400 && error.statusCode < 500) {
@@ -37,7 +41,7 @@ function answerTo(error) {
 }
 
 export function handleError(error, request, reply) {
-  const [status, body] = answerTo(error);
+  const [status, body] = answerTo(error, request);
   if (status >= 500) request.log.error({ req: request, err: error }, 'Request failed');
   return reply
     .removeHeader('etag')

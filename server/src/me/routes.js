@@ -1,5 +1,6 @@
 import { account, profileChanges } from '@coffee-guide/domain/accounts/schema';
 import { changeAccount } from '../auth/accounts.js';
+import { acceptAllRequests } from '../follows/requests.js';
 import { notFound } from '../http/refusals.js';
 import { deleteAccount, exportAccount } from './accountData.js';
 import { archiveOf } from './archive.js';
@@ -13,6 +14,7 @@ export default async function meRoutes(app) {
     async ({ user, body }) => {
       const changed = await changeAccount(app.db, user.id, body);
       if (!changed) throw notFound('The account');
+      if (changed.privacy === 'public') await acceptAllRequests(app, user.id);
       await app.events.publish('user-changed', { userId: user.id });
       return changed;
     },

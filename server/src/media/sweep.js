@@ -1,12 +1,12 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { sql } from 'kysely';
+import { DAY_MS } from '@coffee-guide/domain/common/days';
 import { UNNAMED_PHOTO_LIFETIME_MS } from '@coffee-guide/domain/limits';
 import { pageOf } from '../db/paging.js';
 import { removePhoto } from './files.js';
 
 const PHOTOS_A_TURN = 200;
 const FIRST_SWEEP_MS = 60_000;
-const SWEEP_EVERY_MS = 24 * 3_600_000;
 
 function isNamed({ or, exists, selectFrom }) {
   const ownersRows = (table) =>
@@ -57,10 +57,7 @@ export function sweepPhotosDaily(app) {
   function sweep() {
     sweeping = sweepPhotos(app, closing.signal).catch((error) => app.log.error(error));
   }
-  const timers = [
-    setTimeout(sweep, FIRST_SWEEP_MS).unref(),
-    setInterval(sweep, SWEEP_EVERY_MS).unref(),
-  ];
+  const timers = [setTimeout(sweep, FIRST_SWEEP_MS).unref(), setInterval(sweep, DAY_MS).unref()];
   app.addHook('onClose', async () => {
     timers.forEach(clearTimeout);
     closing.abort();

@@ -1,6 +1,6 @@
+import { isLoopback } from '../http/loopback.js';
 import { Refusal } from '../http/refusals.js';
 
-const LOOPBACK = ['127.0.0.1', 'localhost', '[::1]'];
 const TIMEOUT_SEC = 10;
 
 /** One OpenID Connect provider from the settings. It is first contacted when someone picks it. */
@@ -11,7 +11,7 @@ export function connectProvider({ name, issuer, clientId, clientSecret }, log) {
     const oidc = await import('openid-client');
     // Without this, a token from the token endpoint is trusted on TLS alone.
     const execute = [oidc.enableNonRepudiationChecks];
-    if (LOOPBACK.includes(new URL(issuer).hostname)) execute.push(oidc.allowInsecureRequests);
+    if (isLoopback(issuer)) execute.push(oidc.allowInsecureRequests);
     try {
       discovered ??= await oidc.discovery(new URL(issuer), clientId, clientSecret, undefined, {
         execute,

@@ -26,7 +26,7 @@ export function pushEvents(app, connections) {
       .execute();
     const listeners = followers.flatMap(({ followerId }) => connections.of(followerId));
     if (listeners.length === 0) return;
-    // What is sent is the row as it is now, whatever the event said of it.
+    // The row as it is now, which may be gone or hidden.
     const [item] = await loadItems(db, [{ kind, id }]);
     const shown = item?.userId === userId;
     send(
@@ -60,8 +60,5 @@ export function pushEvents(app, connections) {
     send(connections.of(userId), { type: 'account' });
   });
 
-  // On SQLite this event only means that a command such as the shop import wrote to the file.
-  if (app.config.databaseUrl) {
-    events.subscribe(EVENTS_MISSED, () => send(connections.all(), { type: 'missed' }));
-  }
+  events.subscribe(EVENTS_MISSED, () => send(connections.all(), { type: 'missed' }));
 }

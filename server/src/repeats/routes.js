@@ -1,9 +1,10 @@
 import forEveryRoute from 'fastify-plugin';
+import { DAY_MS } from '@coffee-guide/domain/common/days';
 import { uuid } from '@coffee-guide/domain/common/fields';
 import { Refusal } from '../http/refusals.js';
 
 const ALREADY_APPLIED = 208;
-const REMEMBERED_MS = 365 * 24 * 60 * 60 * 1000;
+const REMEMBERED_MS = 365 * DAY_MS;
 
 const writeIdOf = ({ user, method, headers }) =>
   user && method !== 'GET' ? headers['idempotency-key'] : undefined;

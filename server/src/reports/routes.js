@@ -16,14 +16,9 @@ const moderators = { role: 'moderator' };
 export default async function reportRoutes(app) {
   const { db, events } = app;
 
-  async function tellFeeds({ targetType, targetId }, { authorId }, hidden) {
+  async function tellFeeds({ targetType, targetId }, { authorId }) {
     if (targetType !== 'review') return;
-    await events.publish('activity', {
-      kind: 'review',
-      id: targetId,
-      userId: authorId,
-      removed: hidden,
-    });
+    await events.publish('activity', { kind: 'review', id: targetId, userId: authorId });
   }
 
   app.post(
@@ -33,7 +28,7 @@ export default async function reportRoutes(app) {
       const outcome = await db
         .transaction()
         .execute((trx) => fileReport(trx, { ...body, reporterId: user.id, now: app.now() }));
-      if (outcome.hid) await tellFeeds(body, outcome.target, true);
+      if (outcome.hid) await tellFeeds(body, outcome.target);
       if (outcome.filed) await events.publish('moderation-changed');
       return outcome.report;
     },
@@ -66,7 +61,7 @@ export default async function reportRoutes(app) {
       const target = await db
         .transaction()
         .execute((trx) => decideCase(trx, { ...params, ...body, now: app.now() }));
-      if (target.hidden !== body.hidden) await tellFeeds(params, target, body.hidden);
+      if (target.hidden !== body.hidden) await tellFeeds(params, target);
       await events.publish('moderation-changed');
       return body;
     },

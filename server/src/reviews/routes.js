@@ -23,8 +23,7 @@ const writeOf = ({ user, params }) => ({ userId: user.id, shopId: params.shopId 
 
 export default async function reviewRoutes(app) {
   const { db } = app;
-  const announce = (id, userId, removed) =>
-    app.events.publish('activity', { kind: 'review', id, userId, removed });
+  const announce = (id, userId) => app.events.publish('activity', { kind: 'review', id, userId });
 
   app.get(
     '/reviews',
@@ -66,7 +65,7 @@ export default async function reviewRoutes(app) {
         const saved = await saveReview(trx, { ...writeOf(request), input, now: app.now() });
         return { ...saved, review: await findReviewWithShop(trx, saved.id) };
       });
-      if (changed) await announce(review.id, review.userId, review.status !== 'visible');
+      if (changed) await announce(review.id, review.userId);
       return review;
     },
   );
@@ -78,7 +77,7 @@ export default async function reviewRoutes(app) {
       const { id, changed } = await db
         .transaction()
         .execute((trx) => deleteReview(trx, writeOf(request)));
-      if (changed) await announce(id, request.user.id, true);
+      if (changed) await announce(id, request.user.id);
       return reply.code(204).send();
     },
   );

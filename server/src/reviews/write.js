@@ -111,16 +111,14 @@ export async function setReviewStatus(trx, id, status) {
   return known;
 }
 
-/** Takes all of a user's reviews out of their shops, before the account goes. Gives their ids. */
+/** Takes all of a user's reviews out of their shops, before the account goes. */
 export async function removeReviewsBy(trx, userId) {
   await lockAuthor(trx, userId);
   const own = trx.selectFrom('reviews').select(['id', 'shopId']).where('userId', '=', userId);
   const reviews = await own.execute();
-  if (reviews.length === 0) return [];
   await beginShopChanges(
     trx,
     reviews.map(({ shopId }) => shopId),
   );
   for (const { id } of reviews) await replaceReview(trx, await findReview(trx, id), null);
-  return reviews.map(({ id }) => id);
 }

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { boundsAround } from '@coffee-guide/domain/common/geo';
+import { inSlices } from '../db/batch.js';
 
 // The map is a grid of squares about 2.8 km tall. A cell is the unit of indexing, caching and locking.
 const CELLS_PER_DEGREE = 40;
 const CELLS_PER_ROW = 360 * CELLS_PER_DEGREE + 1;
-const ROWS_PER_STATEMENT = 250;
 
 const rowOf = (lat) => Math.floor((lat + 90) * CELLS_PER_DEGREE);
 const columnOf = (lng) => Math.floor((lng + 180) * CELLS_PER_DEGREE);
@@ -43,15 +43,6 @@ export async function readVersions(db, runLists) {
   return runLists.map((runs) =>
     rows.filter(({ cell }) => runs.some(([first, last]) => cell >= first && cell <= last)),
   );
-}
-
-/** Runs a query for each slice of a long list, and joins the results. */
-export async function inSlices(values, query) {
-  const results = [];
-  for (let start = 0; start < values.length; start += ROWS_PER_STATEMENT) {
-    results.push(await query(values.slice(start, start + ROWS_PER_STATEMENT)).execute());
-  }
-  return results.flat();
 }
 
 /**

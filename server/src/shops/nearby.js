@@ -1,9 +1,10 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
+import { DAY_MS } from '@coffee-guide/domain/common/days';
 import { metresBetween } from '@coffee-guide/domain/common/geo';
 import { nextChangeAmong } from '@coffee-guide/domain/shops/hours';
 import { LRUCache } from 'lru-cache';
-import { batched } from '../db/batch.js';
-import { cellRuns, inSlices, readVersions } from './cells.js';
+import { batched, inSlices } from '../db/batch.js';
+import { cellRuns, readVersions } from './cells.js';
 import { presentShop } from './store.js';
 
 // 600,000 shops take about 270 MB. Only the cells that people ask for are held.
@@ -12,7 +13,6 @@ const BYTES_PER_CELL = 1024;
 const LONGEST_TURN_MS = 10;
 // The widest circle is 76 runs of cells, and SQLite takes 1,000 terms in a condition.
 const QUERIES_PER_BATCH = 12;
-const DAY_MS = 86_400_000;
 const HEAD = Buffer.from('{"items":[');
 
 /** A cell's shops as ready-made JSON. Each starts with a comma; `places` has its lat, lng and end. */

@@ -1,10 +1,9 @@
-import { addDays } from '@coffee-guide/domain/common/days';
+import { addDays, DAY_MS } from '@coffee-guide/domain/common/days';
 import { iso1A2Code } from '@rapideditor/country-coder';
 import timeZoneAt from '@photostructure/tz-lookup';
 import { LRUCache } from 'lru-cache';
 import OpeningHours from 'opening_hours';
 
-const DAY_MS = 86_400_000;
 const TIMELINE_VALID_MS = 2 * DAY_MS;
 const FURTHEST_CHANGE_MS = 370 * DAY_MS;
 const FOLLOWS_THE_SUN = /sunrise|sunset|dawn|dusk/i;

@@ -1,6 +1,7 @@
 import { DUPLICATE_RADIUS_M, findDuplicate } from '@coffee-guide/domain/shops/shop';
+import { inSlices } from '../db/batch.js';
 import { lock } from '../db/lock.js';
-import { cellOf, cellsAround, claimCells, inSlices } from './cells.js';
+import { cellOf, cellsAround, claimCells } from './cells.js';
 import { openStateOf } from './openingHours.js';
 
 const byIdOrAlias = (db, id) =>

@@ -1,13 +1,17 @@
 import * as z from 'zod';
-import { latitude, listOf, longitude, text, uuid } from '@coffee-guide/domain/common/fields';
+import {
+  latitude,
+  listOf,
+  longitude,
+  queryNumber,
+  text,
+  uuid,
+} from '@coffee-guide/domain/common/fields';
 import { person, profile, topBrewer } from '@coffee-guide/domain/social/schema';
 import { findPerson } from '../follows/visibility.js';
 import { invalid, notFound } from '../http/refusals.js';
 import { searchPeople } from './search.js';
 import { topBrewers } from './topBrewers.js';
-
-const degrees = (range) =>
-  z.string().trim().min(1, 'Give a number').transform(Number).pipe(range).optional();
 
 function statsOf(db, userId) {
   const count = (table, filter) =>
@@ -61,7 +65,9 @@ export default async function userRoutes(app) {
     '/top-brewers',
     {
       schema: {
-        querystring: z.object({ lat: degrees(latitude), lng: degrees(longitude) }),
+        querystring: z
+          .object({ lat: queryNumber(latitude), lng: queryNumber(longitude) })
+          .partial(),
         response: { 200: listOf(topBrewer) },
       },
     },

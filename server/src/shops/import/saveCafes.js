@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { DUPLICATE_RADIUS_M, findDuplicate } from '@coffee-guide/domain/shops/shop';
+import { inSlices } from '../../db/batch.js';
 import { lock } from '../../db/lock.js';
-import { cellOf, cellsAround, claimCells, inSlices } from '../cells.js';
+import { cellOf, cellsAround, claimCells } from '../cells.js';
 import { NO_SOURCE_ID } from './cafe.js';
 
 const MAP_COLUMNS = ['sourceId', 'name', 'lat', 'lng', 'cell', 'address', 'hours', 'amenities'];
