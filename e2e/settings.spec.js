@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { readFile } from 'node:fs/promises';
 import { createServer } from 'node:http';
 import { text } from 'node:stream/consumers';
+import AdmZip from 'adm-zip';
 import {
   button,
   checkScreen,
@@ -69,7 +69,8 @@ test('a user exports their data and deletes the account', async ({ page, server 
   await ann.put(`/bags/${randomUUID()}`, { name: 'Hillside Lot' });
   const downloading = page.waitForEvent('download');
   await button(page, 'Export my data').click();
-  const exported = JSON.parse(await readFile(await (await downloading).path(), 'utf8'));
+  const zip = new AdmZip(await (await downloading).path());
+  const exported = JSON.parse(zip.readAsText('coffee-guide.json'));
   expect(exported.bags).toMatchObject([{ name: 'Hillside Lot' }]);
 
   await button(page, 'Delete account').click();

@@ -1,5 +1,6 @@
 import * as Sentry from '@sentry/react-native';
 import { renderHook } from '@testing-library/react-native';
+import axios from 'axios';
 import { File } from 'expo-file-system';
 import { useFonts } from 'expo-font';
 import * as SecureStore from 'expo-secure-store';
@@ -10,7 +11,7 @@ import { PHONE_RETURN_URL, PHONE_STATE_PREFIX } from '@coffee-guide/domain/accou
 import { reportCrash, startCrashReports } from '../src/device/crashReports';
 import { useLaunch } from '../src/device/launch';
 import { visitProvider } from '../src/device/providerSignIn';
-import { saveJsonFile } from '../src/device/saveFile';
+import { saveZipFile } from '../src/device/saveFile';
 import { tokenStore } from '../src/device/tokenStore';
 import { linking } from '../src/navigation/routes';
 
@@ -104,9 +105,16 @@ test('the splash waits for data and fonts, but not for a font that failed', () =
   expect([result.current, hide.mock.calls.length]).toEqual([true, 1]);
 });
 
-test('a second export replaces the first, and goes to the share sheet', async () => {
-  await saveJsonFile('export.json', '{"bags":["Yirgacheffe"]}');
-  await saveJsonFile('export.json', '{"bags":[]}');
-  const [uri, { mimeType }] = shareAsync.mock.lastCall;
-  expect([await new File(uri).text(), mimeType]).toEqual(['{"bags":[]}', 'application/json']);
+test('the export is downloaded over the last one, and only a whole one is shared', async () => {
+  const client = { api: axios.create({ baseURL: 'http://127.0.0.1:1/api' }), token: () => 'a.b.c' };
+  const download = jest.spyOn(File, 'downloadFileAsync').mockRejectedValueOnce(new Error('Cut'));
+  await expect(saveZipFile(client, '/me/archive', 'export.zip')).rejects.toThrow(/connection/);
+  expect(shareAsync).not.toHaveBeenCalled();
+
+  download.mockResolvedValueOnce();
+  await saveZipFile(client, '/me/archive', 'export.zip');
+  const [url, file, options] = download.mock.lastCall;
+  expect(url).toBe('http://127.0.0.1:1/api/me/archive');
+  expect(options).toEqual({ headers: { Authorization: 'Bearer a.b.c' }, idempotent: true });
+  expect(shareAsync.mock.lastCall).toMatchObject([file.uri, { mimeType: 'application/zip' }]);
 });

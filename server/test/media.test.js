@@ -159,3 +159,17 @@ test('a photo goes a month after the last of its owner’s rows stopped naming i
   assert.deepEqual(await keptAfter(2), ['onBag', 'onHidden', 'late', 'dropped']);
   assert.deepEqual(await keptAfter(31), ['onBag', 'onHidden', 'late']);
 });
+
+test('a sweep reaches every photo, however many there are', async (t) => {
+  const { app, db, clock, signIn } = await startServer({ t });
+  const { user } = await signIn();
+  const photo = () => ({ key: randomUUID(), userId: user.id, createdAt: user.createdAt });
+  await db
+    .insertInto('media')
+    .values(Array.from({ length: 170 }, photo))
+    .execute();
+  await sweepPhotos(app);
+  clock.advance(31 * DAY);
+  await sweepPhotos(app);
+  assert.deepEqual(await db.selectFrom('media').select('key').execute(), []);
+});

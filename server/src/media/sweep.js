@@ -5,7 +5,7 @@ import { UNNAMED_PHOTO_LIFETIME_MS } from '@coffee-guide/domain/limits';
 import { pageOf } from '../db/paging.js';
 import { removePhoto } from './files.js';
 
-const PHOTOS_A_TURN = 200;
+const PHOTOS_A_TURN = 50;
 const FIRST_SWEEP_MS = 60_000;
 
 function isNamed({ or, exists, selectFrom }) {

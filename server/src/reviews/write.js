@@ -95,20 +95,15 @@ export async function deleteReview(trx, write) {
   return { id, changed: true };
 }
 
-/**
- * Hides or restores a review, also one that its author has since deleted. Gives its
- * `{id, shopId, userId}`, or null if there never was such a review.
- */
+/** Hides or restores a review, also one that its author has since deleted. */
 export async function setReviewStatus(trx, id, status) {
-  const from = (table) =>
-    trx.selectFrom(table).select(['id', 'shopId', 'userId']).where('id', '=', id);
+  const from = (table) => trx.selectFrom(table).select('shopId').where('id', '=', id);
   const known = await from('reviews').unionAll(from('deletedReviews')).executeTakeFirst();
-  if (!known) return null;
+  if (!known) return;
   await beginShopChange(trx, known.shopId);
   const before = await findReview(trx, id);
   if (before) await replaceReview(trx, before, { ...before, status });
   else await trx.updateTable('deletedReviews').set({ status }).where('id', '=', id).execute();
-  return known;
 }
 
 /** Takes all of a user's reviews out of their shops, before the account goes. */

@@ -5,15 +5,14 @@ import { Notice } from '../../components/Notice';
 import { confirm } from '../../components/Overlays';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
-import { saveJsonFile } from '../../device/saveFile';
+import { saveZipFile } from '../../device/saveFile';
 import { useAction } from '../../hooks/useAction';
 import { useUnsent } from '../../hooks/useUnsent';
 import { setStartState } from '../../navigation/startState';
 
 async function exportData() {
   await client.sync();
-  const { data } = await client.api.get('/me/export', { timeout: 60_000 });
-  await saveJsonFile('coffee-guide-export.json', JSON.stringify(data, null, 2));
+  await saveZipFile(client, '/me/archive', 'coffee-guide-export.zip');
 }
 
 // The next person to sign in here should start on the map, not in Settings.
