@@ -30,6 +30,7 @@ test('filters combine, and thin evidence is listed apart with its reason', async
   await expectRows(page, ['Café Münster']);
 
   await filter(page, 'Outdoor').click();
+  await headline(page, 'No match');
   await checkScreen(page, 'map-no-match');
   await button(page, 'Clear filters').click();
   await filter(page, 'Outdoor').click();

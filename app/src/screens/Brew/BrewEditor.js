@@ -17,13 +17,12 @@ import { Field, FieldPair } from '../../components/Field';
 import { CuppingField } from '../../components/flavor/CuppingField';
 import { FlavorNotesField } from '../../components/flavor/FlavorNotesField';
 import { FormScreen } from '../../components/FormScreen';
-import { confirm } from '../../components/Overlays';
+import { confirm, toast } from '../../components/Overlays';
 import { PickerField } from '../../components/PickerField';
 import { StarInput } from '../../components/Stars';
 import { SwitchRow } from '../../components/SwitchRow';
 import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
-import { PlainError } from '../../data/errors';
 import { DayInput } from '../../device/DayInput';
 import { useCollection } from '../../hooks/useCollection';
 import { useRow } from '../../hooks/useRow';
@@ -100,15 +99,21 @@ function BrewForm({ start, title, onSave, ...screen }) {
   const bag = useRow('bags', draft.bagId);
   const { brew, errors } = readBrewDraft(draft, units, new Date());
 
+  const [problem] = Object.values(errors);
+
   async function save() {
     setTriedToSave(true);
-    const [problem] = Object.values(errors);
-    if (problem) throw new PlainError(problem);
-    await onSave(brew);
+    if (!problem) await onSave(brew);
   }
 
   return (
-    <FormScreen title={title} dirty={form.dirty} onSave={save} {...screen}>
+    <FormScreen
+      title={title}
+      dirty={form.dirty}
+      problem={triedToSave && problem}
+      onSave={save}
+      {...screen}
+    >
       <Field label="Rating" error={triedToSave && errors.rating}>
         <StarInput
           label="Rating"
@@ -163,6 +168,7 @@ function EditBrew({ brewId, navigation }) {
     )
       return;
     await client.remove('brews', brewId);
+    toast('Brew deleted');
     const cameFromItsPage = navigation.getState().routes.at(-2)?.name === 'BrewDetail';
     navigation.pop(cameFromItsPage ? 2 : 1);
   }

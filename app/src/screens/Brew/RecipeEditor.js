@@ -51,6 +51,7 @@ function RecipeForm({ start, saved, navigation }) {
     )
       return;
     await client.remove('recipes', saved.id);
+    toast('Recipe deleted');
     openTab(navigation, 'BrewTab');
   }
 

@@ -13,6 +13,7 @@ import { FormScreen } from '../../components/FormScreen';
 import { Icon } from '../../components/Icon';
 import { Notice } from '../../components/Notice';
 import { toast } from '../../components/Overlays';
+import { DragArea } from '../../components/ScrollBody';
 import { FormText } from '../../components/TextField';
 import { useMinute } from '../../hooks/useMinute';
 import { useNearbyShops } from '../../hooks/useNearbyShops';
@@ -84,28 +85,30 @@ export function AddShop({ navigation, route: { params } }) {
       <FormText form={form} name="name" label="Name" autoCapitalize="words" autoCorrect={false} />
       {duplicate && <Notice>{duplicate.name} is already on the map here.</Notice>}
       <Field label="Where is it?" hint={pinHint(camera, position)} error={pinError}>
-        <MapCanvas
-          camera={camera}
-          onCameraChange={setMoved}
-          size={size}
-          onLayout={onLayout}
-          markers={markers}
-          ringsAround={position}
-          style={styles.map}
-        >
-          <View style={styles.pin}>
-            <Icon name="place" size={PIN_HEIGHT} tone="error" />
-          </View>
-          {camera && (
-            <MapButtons
-              camera={camera}
-              onCameraChange={setMoved}
-              onRecentre={recentre}
-              located={Boolean(position)}
-              mapHeight={size.height}
-            />
-          )}
-        </MapCanvas>
+        <DragArea>
+          <MapCanvas
+            camera={camera}
+            onCameraChange={setMoved}
+            size={size}
+            onLayout={onLayout}
+            markers={markers}
+            ringsAround={start}
+            style={styles.map}
+          >
+            <View style={styles.pin}>
+              <Icon name="place" size={PIN_HEIGHT} tone="error" />
+            </View>
+            {camera && (
+              <MapButtons
+                camera={camera}
+                onCameraChange={setMoved}
+                onRecentre={recentre}
+                located={Boolean(position)}
+                mapHeight={size.height}
+              />
+            )}
+          </MapCanvas>
+        </DragArea>
       </Field>
     </FormScreen>
   );

@@ -88,14 +88,15 @@ export function MapTab({ navigation, route }) {
     setQuery(text);
   }
 
+  const hasShops = shops.length > 0;
   const empty = emptyAdvice(
-    { hasShops: shops.length > 0, query, filters },
+    { hasShops, query, filters },
     { addShop, pickCity: () => setPickingCity(true), clearFilters: () => setFilters(NO_FILTERS) },
   );
   const results = { found, now, empty, onShop: openShop, ...reading };
   const bar = (
     <ResultsBar
-      headline={headlineOf(found, reading)}
+      headline={headlineOf(found, { ...reading, hasShops })}
       where={whereText({ isSavedArea: centre !== wanted, visited, position, homeCity, ownPlace })}
       showsList={showsList}
       onToggle={() => setShowsList(!showsList)}

@@ -1,5 +1,5 @@
 import { useCallback, useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { metresBetween } from '@coffee-guide/domain/common/geo';
 import { countOf } from '@coffee-guide/domain/common/text';
 import { cameraOn, isInView, zoomToHold } from '@coffee-guide/domain/shops/mercator';
@@ -100,7 +100,7 @@ export function MapView({
   }
 
   return (
-    <View style={hidden ? styles.hidden : styles.fill}>
+    <View aria-hidden={hidden} style={hidden ? styles.hidden : styles.fill}>
       <MapCanvas
         camera={camera}
         onCameraChange={onMove}
@@ -148,7 +148,11 @@ export function MapView({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  hidden: { display: 'none' },
+  // iOS destroys native views under `display: none`, and the map would start over.
+  hidden: Platform.select({
+    web: { display: 'none' },
+    default: { position: 'absolute', inset: 0, opacity: 0, pointerEvents: 'none' },
+  }),
   searchHere: {
     ...FLOATING,
     position: 'absolute',

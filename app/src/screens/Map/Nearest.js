@@ -42,7 +42,10 @@ export function Nearest({ shops, now, onShop, loading, error, refresh, empty }) 
     return <Advice {...(error ? { message: errorMessage(error), actions: [retry] } : empty)} />;
   }
   return (
-    <ScrollView style={[styles.rows, { height: rows * ROW_HEIGHT * Math.max(1, fontScale) }]}>
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      style={[styles.rows, { height: rows * ROW_HEIGHT * Math.max(1, fontScale) }]}
+    >
       {loading ? (
         <Skeleton rows={rows} />
       ) : (

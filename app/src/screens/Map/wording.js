@@ -4,13 +4,13 @@ import { distanceText } from '@coffee-guide/domain/shops/distance';
 
 const RANGE = distanceText(DEFAULT_RADIUS_M);
 
-export function headlineOf({ matches, mightFit }, { loading, error }) {
+export function headlineOf({ matches, mightFit }, { loading, error, hasShops }) {
   if (loading) return 'Finding cafés…';
   const sure = matches.length ? countOf(matches.length, 'café') : null;
   const unsure = mightFit.length ? `${mightFit.length} might fit` : null;
-  return (
-    [sure, unsure].filter(Boolean).join(' · ') || (error ? 'Could not load cafés' : 'No cafés')
-  );
+  if (sure || unsure) return [sure, unsure].filter(Boolean).join(' · ');
+  if (hasShops) return 'No match';
+  return error ? 'Could not load cafés' : 'No cafés';
 }
 
 export function whereText({ isSavedArea, visited, position, homeCity, ownPlace }) {

@@ -6,7 +6,7 @@ import { client } from '../../client';
 import { useFormUnits } from '../../components/brewing/useUnits';
 import { TasteFit } from '../../components/flavor/TasteFit';
 import { FormScreen } from '../../components/FormScreen';
-import { confirm } from '../../components/Overlays';
+import { confirm, toast } from '../../components/Overlays';
 import { PhotoField } from '../../components/photo/PhotoField';
 import { FormText } from '../../components/TextField';
 import { PlainError } from '../../data/errors';
@@ -79,6 +79,7 @@ function BagForm({ saved, onSaved, route, navigation }) {
     });
     if (!agreed) return;
     await client.remove('bags', saved.id);
+    toast('Bag deleted');
     openTab(navigation, 'ShelfTab');
   }
 
@@ -113,6 +114,7 @@ function BagForm({ saved, onSaved, route, navigation }) {
       <FormText
         {...bind('tastingNotes')}
         label="Tasting notes"
+        multiline
         hint="As printed on the bag, with commas between."
       />
       {scan.state === 'read' && <TasteFit printedNotes={scan.printedNotes} />}

@@ -34,7 +34,8 @@ export function Controls({ state, waitsForTap, onMove, onDone }) {
         onPress={() => onMove(stepBack)}
         style={styles.side}
       />
-      <Button {...main} style={styles.main}>
+      {/* Done is a button of its own, so that a double tap on Next cannot end the brew. */}
+      <Button key={state.isLast} {...main} style={styles.main}>
         {main === next ? 'Next' : main.label}
       </Button>
       <IconButton filled size={30} {...side} style={styles.side} />

@@ -1,0 +1,62 @@
+import { addBag } from './brewingSteps.js';
+import { button, expect, field, shown, signIn, test } from './support/index.js';
+
+/** Two taps on one spot, the second once `appears` has taken the first one's place. */
+async function doubleTap(page, control, appears) {
+  await control.click();
+  await expect(appears).toBeVisible();
+  await page.mouse.down({ clickCount: 2 });
+  await page.mouse.up({ clickCount: 2 });
+}
+
+test('a double tap does not also press what the first tap opened', async ({ page, server }) => {
+  await signIn(page, server, { path: '/guides/v60' });
+  await button(page, 'More dose').dblclick();
+  await expect(field(page, 'Dose')).toHaveValue('17');
+
+  await doubleTap(page, button(page, 'Brew'), button(page, 'Start timer'));
+  await button(page, 'Adjust').click();
+  await expect(field(page, 'Dose')).toHaveValue('17');
+  await expect(page.getByRole('timer')).toHaveCount(0);
+});
+
+test('a reload asks before it drops typed text', async ({ page, server }) => {
+  await signIn(page, server, { path: '/log' });
+  await field(page, 'Notes').click();
+  await page.keyboard.type('Thin and sharp');
+  const asked = page.waitForEvent('dialog');
+  await page.evaluate(() => setTimeout(() => location.reload()));
+  await (await asked).dismiss();
+  await expect(field(page, 'Notes')).toHaveValue('Thin and sharp');
+});
+
+test('the log names a problem only until it is put right', async ({ page, server }) => {
+  await signIn(page, server, { path: '/log' });
+  await page.getByRole('radio', { name: 'Rating: 3 of 5' }).click();
+  await field(page, 'Dose').fill('180');
+  await button(page, 'Save').click();
+  await expect(shown(page, 'Dose 5–40 g')).toHaveCount(2);
+  await field(page, 'Dose').fill('18');
+  await expect(shown(page, 'Dose 5–40 g')).toHaveCount(0);
+});
+
+test('Back from a screen opened by link leads to its own tab', async ({ page, server }) => {
+  const bag = await addBag(await server.signIn('ann@example.com'));
+  await signIn(page, server);
+  const homes = { '/guides/v60': 'Brew', [`/bags/${bag.id}`]: 'Shelf', '/settings': 'Profile' };
+  for (const [path, name] of Object.entries(homes)) {
+    await page.goto(path);
+    await button(page, 'Back').click();
+    await expect(page.getByRole('tab', { name, selected: true })).toBeVisible();
+  }
+});
+
+test('a double tap on Next does not end the shot', async ({ page, server }) => {
+  await signIn(page, server, { path: '/get-ready?methodId=espresso' });
+  await button(page, 'Start timer').click();
+  await expect(shown(page, 'Left in step')).toBeVisible();
+  await page.clock.setFixedTime(Date.now() + 60_000);
+  await doubleTap(page, button(page, 'Next step'), button(page, 'Done'));
+  await button(page, 'Pause').click();
+  await expect(shown(page, 'Paused')).toBeVisible();
+});
