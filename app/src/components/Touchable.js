@@ -1,5 +1,5 @@
 import { useId } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { Platform, Pressable, StyleSheet } from 'react-native';
 import { isDoubleTap } from '../device/doubleTap';
 import { TOUCH_SIZE } from '../theme';
 
@@ -12,6 +12,14 @@ function takesTap(control, tap = {}) {
   return true;
 }
 
+// In a browser, Pressable answers the space bar only as a button.
+function pressOnSpace(event) {
+  if (event.key !== ' ') return;
+  event.preventDefault();
+  if (!event.repeat) event.currentTarget.click();
+}
+const TAKES_SPACE = ['checkbox', 'radio', 'switch', 'tab'];
+
 /** The base of every control: big enough for a thumb, and it shows the press. */
 export function Touchable({ label, role = 'button', disabled, onPress, style, ...props }) {
   const control = useId();
@@ -20,6 +28,7 @@ export function Touchable({ label, role = 'button', disabled, onPress, style, ..
       role={role}
       aria-label={label}
       disabled={disabled}
+      onKeyDown={Platform.OS === 'web' && TAKES_SPACE.includes(role) ? pressOnSpace : undefined}
       onPress={(event) => takesTap(control, event?.nativeEvent) && onPress?.(event)}
       style={({ pressed }) => [
         styles.target,

@@ -1,7 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { NavigationContainer } from '@react-navigation/native';
+import { NavigationContainer, useIsFocused } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { ErrorBoundary } from '../components/ErrorBoundary';
 import { lazyComponent } from '../components/lazyComponent';
 import { useOnline } from '../hooks/useOnline';
@@ -56,11 +57,23 @@ const guarded = ({ children, navigation }) => (
   </ErrorBoundary>
 );
 
+/** A browser keeps the other tabs under this one, where the Tab key would reach their controls. */
+function TabPage({ children }) {
+  const inFront = useIsFocused();
+  return (
+    <View inert={!inFront} style={styles.page}>
+      {children}
+    </View>
+  );
+}
+
+const asTabPage = (props) => <TabPage>{guarded(props)}</TabPage>;
+
 function Tabs() {
   return (
     <Tab.Navigator
       screenOptions={NO_HEADER}
-      screenLayout={guarded}
+      screenLayout={asTabPage}
       tabBar={(props) => <TabBar {...props} />}
     >
       {screensOf(Tab, TABS)}
@@ -84,3 +97,5 @@ export function Navigator() {
     </NavigationContainer>
   );
 }
+
+const styles = StyleSheet.create({ page: { flex: 1 } });
