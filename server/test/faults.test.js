@@ -6,8 +6,9 @@ import net from 'node:net';
 import { test } from 'node:test';
 import { sql } from 'kysely';
 import { lockCollections } from '../src/collections/store.js';
-import { connect } from '../src/db/open.js';
+import { connect, migrate, openDatabase } from '../src/db/open.js';
 import { openSocket } from './support/community.js';
+import { freshPostgres } from './support/database.js';
 import { deployment, eventually, NEEDS_POSTGRES } from './support/processes.js';
 
 const KILLS = 20;
@@ -185,3 +186,16 @@ test(
     assert.equal((await ann.all('/brews')).length, 1);
   },
 );
+
+test('a start is not upset by another schema being dropped', NEEDS_POSTGRES, async (t) => {
+  const db = await openDatabase({ databaseUrl: (await deployment(t)).env.DATABASE_URL });
+  t.after(() => db.destroy());
+  for (let round = 0; round < 5; round += 1) {
+    const other = await freshPostgres();
+    await (await openDatabase({ databaseUrl: other.url })).destroy();
+    let dropped = false;
+    const dropping = other.drop().finally(() => (dropped = true));
+    while (!dropped) await assert.doesNotReject(migrate(db));
+    await dropping;
+  }
+});

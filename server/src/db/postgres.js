@@ -1,4 +1,4 @@
-import { PostgresDialect } from 'kysely';
+import { PostgresDialect, PostgresIntrospector } from 'kysely';
 import pg from 'pg';
 
 const CONNECT_TIMEOUT_MS = 5000;
@@ -36,6 +36,13 @@ function giveUpOnSilence(pool, limitMs) {
     client.query(`set idle_in_transaction_session_timeout = ${limitMs}`, done);
 }
 
+// The migrator only asks which tables exist. Kysely's answer reads every column of every schema,
+// and fails if one is dropped meanwhile.
+function tableLister(db) {
+  const tables = db.selectFrom('pg_tables').select(['tablename as name', 'schemaname as schema']);
+  return Object.assign(new PostgresIntrospector(db), { getTables: () => tables.execute() });
+}
+
 export function postgresDialect({ databaseUrl, silenceLimitMs }, log) {
   const pool = new pg.Pool(connectionOptions(databaseUrl));
   // An unheard 'error' would end the process. The pool replaces the connection by itself.
@@ -44,5 +51,5 @@ export function postgresDialect({ databaseUrl, silenceLimitMs }, log) {
   pool.on('acquire', (client) => client.on('error', reportLoss));
   pool.on('release', (_, client) => client.off('error', reportLoss));
   if (silenceLimitMs) giveUpOnSilence(pool, silenceLimitMs);
-  return new PostgresDialect({ pool });
+  return Object.assign(new PostgresDialect({ pool }), { createIntrospector: tableLister });
 }
