@@ -1,5 +1,5 @@
 import { addBag } from './brewingSteps.js';
-import { button, expect, field, shown, signIn, test } from './support/index.js';
+import { button, expect, field, openTab, shown, signIn, test } from './support/index.js';
 
 /** Two taps on one spot, the second once `appears` has taken the first one's place. */
 async function doubleTap(page, control, appears) {
@@ -59,4 +59,28 @@ test('a double tap on Next does not end the shot', async ({ page, server }) => {
   await doubleTap(page, button(page, 'Next step'), button(page, 'Done'));
   await button(page, 'Pause').click();
   await expect(shown(page, 'Paused')).toBeVisible();
+});
+
+test('Space works every kind of choice', async ({ page, server }) => {
+  await signIn(page, server, { path: '/log' });
+  const choices = [
+    page.getByRole('radio', { name: 'Rating: 3 of 5' }),
+    page.getByRole('radio', { name: 'Sour', exact: true }),
+    page.getByRole('switch', { name: 'Advanced mode' }),
+    page.getByRole('checkbox', { name: 'Lock ratio' }),
+  ];
+  await field(page, 'Dose').fill('15');
+  await field(page, 'Water').fill('250');
+  for (const choice of choices) {
+    await choice.press('Space');
+    await expect(choice).toBeChecked();
+  }
+});
+
+test('the Tab key stays on the tab that shows', async ({ page, server }) => {
+  await signIn(page, server);
+  await expect(button(page, 'AR view')).toBeVisible();
+  await openTab(page, 'Shelf');
+  await page.getByRole('searchbox', { name: 'Search your shelf' }).press('Shift+Tab');
+  await expect(page.locator('[aria-hidden=true] :focus')).toHaveCount(0);
 });
