@@ -84,3 +84,27 @@ test('the Tab key stays on the tab that shows', async ({ page, server }) => {
   await page.getByRole('searchbox', { name: 'Search your shelf' }).press('Shift+Tab');
   await expect(page.locator('[aria-hidden=true] :focus')).toHaveCount(0);
 });
+
+test('a list that shrinks while its rows are being measured throws nothing', async ({
+  page,
+  server,
+}) => {
+  const ann = await server.signIn('ann@example.com');
+  for (const name of ['Guji', 'Huila', 'Nyeri']) await addBag(ann, { name });
+  await page.clock.install();
+  await signIn(page, server, { path: '/shelf' });
+  await button(page, /Huila/).click();
+  await expect(button(page, 'Edit bag')).toBeVisible();
+
+  // Sizes are reported from a timer, which now waits until the rows have gone.
+  await page.clock.pauseAt(Date.now() + 600_000);
+  await button(page, 'Back').click();
+  await expect(button(page, /Nyeri/)).toBeVisible();
+  await page.evaluate(
+    () => new Promise((resolve) => new ResizeObserver(resolve).observe(document.body)),
+  );
+  await page.getByRole('searchbox', { name: 'Search your shelf' }).fill('Guji');
+  await expect(button(page, /Nyeri/)).toHaveCount(0);
+  await page.clock.runFor(1000);
+  await expect(button(page, /Guji/)).toBeVisible();
+});

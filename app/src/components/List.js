@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
-import { useState } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { useLayoutEffect, useRef, useState } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { errorMessage } from '../data/errors';
 import { colors, space } from '../theme';
 import { FAB_CLEARANCE } from './Fab';
@@ -10,6 +10,16 @@ import { Skeleton } from './Skeleton';
 
 const idOf = (item) => item.id;
 const FROM_THE_TOP = { disabled: true };
+
+/** A size can be reported after its row has gone, and FlashList throws on the row's old index. */
+function Cell({ onLayout, index, ...props }) {
+  const report = useRef(null);
+  useLayoutEffect(() => {
+    report.current = onLayout;
+    return () => (report.current = null);
+  }, [onLayout]);
+  return <View {...props} onLayout={(event) => report.current?.(event)} />;
+}
 
 /**
  * The one list scaffold. Spread a usePaged result into it, or pass `items`. `empty`, `header` and
@@ -46,6 +56,7 @@ export function List({
     <FlashList
       data={items}
       renderItem={({ item, index }) => renderRow(item, index)}
+      CellRendererComponent={Cell}
       keyExtractor={keyOf}
       ListHeaderComponent={header}
       ListEmptyComponent={placeholder}
