@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
+import { BackHandler, Platform } from 'react-native';
 import { codeAnswer } from '@coffee-guide/domain/accounts/schema';
 import { client } from '../../client';
 import { Button } from '../../components/Button';
@@ -10,6 +11,16 @@ import { AuthPage } from './AuthPage';
 
 export function CodeStep({ email, delivery, expiresInSec, onResend, onBack }) {
   const [code, setCode] = useState('');
+
+  // Sign-in stands outside the navigator, so Android's back button would close the app.
+  useEffect(() => {
+    if (Platform.OS !== 'android') return undefined;
+    const listening = BackHandler.addEventListener('hardwareBackPress', () => {
+      onBack();
+      return true;
+    });
+    return () => listening.remove();
+  }, [onBack]);
 
   const verify = useAction(async (typed) => {
     const { data } = await client.api.post('/auth/verify', { email, code: typed });
