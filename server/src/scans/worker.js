@@ -1,6 +1,7 @@
 import { availableParallelism, constants, setPriority } from 'node:os';
 import workerpool from 'workerpool';
 import { readLabel } from '@coffee-guide/domain/label/readLabel';
+import { CONFIDENT } from '@coffee-guide/domain/label/schema';
 import { loadModels } from './ocr/models.js';
 import { readPhoto } from './ocr/readPhoto.js';
 
@@ -15,6 +16,12 @@ let models;
 workerpool.worker({
   async scan(modelFiles, pixels, context) {
     models ??= await loadModels(modelFiles, THREADS);
-    return readLabel(await readPhoto(models, pixels, SECOND_LOOKS_UNTIL_MS), context);
+    // Logos and vertical text, which the last looks are for, hold little but these two fields.
+    function isEnough(readings) {
+      const { confidence } = readLabel(readings, context);
+      return confidence.roaster >= CONFIDENT && confidence.name >= CONFIDENT;
+    }
+    const limits = { budgetMs: SECOND_LOOKS_UNTIL_MS, isEnough };
+    return readLabel(await readPhoto(models, pixels, limits), context);
   },
 });

@@ -3,7 +3,7 @@ import { breakdownOf } from '@coffee-guide/domain/fingerprint/breakdown';
 import { PERIOD_NAMES, periodNamed } from '@coffee-guide/domain/fingerprint/tastings';
 import { percent } from '@coffee-guide/domain/fingerprint/weights';
 import { CATEGORIES, flavorName } from '@coffee-guide/domain/flavor/wheel';
-import { memo, useMemo, useState } from 'react';
+import { memo, useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
 import { FlavorPills } from '../../components/flavor/FlavorPills';
@@ -17,9 +17,6 @@ import { TopTabs } from '../../components/TopTabs';
 import { useFingerprints, useTastingsLoading } from '../../hooks/useTastings';
 import { radius, space } from '../../theme';
 import { BrewSource, BagSource, CafeSource } from './sourceRows';
-
-// In points. The rows begin near the foot of the screen, so few are needed to open it.
-const DRAW_AHEAD = 100;
 
 const SOURCES = {
   brews: { label: 'Brews', Source: BrewSource, keyOf: ({ brew }) => brew.id },
@@ -67,6 +64,8 @@ function Breakdown({ category, period, navigation }) {
   const loading = useTastingsLoading();
   const breakdown = useMemo(() => breakdownOf(tastings, category.id), [tastings, category]);
   const [picked, setPicked] = useState(null);
+  // The rows begin near the foot of the screen, so it opens first and they follow.
+  const withRows = useDeferredValue(true, false);
 
   if (!breakdown.noteCount) {
     const examples = category.children.slice(0, 3).map(({ name }) => name);
@@ -90,9 +89,8 @@ function Breakdown({ category, period, navigation }) {
   }));
   return (
     <List
-      items={breakdown[kind]}
+      items={withRows ? breakdown[kind] : []}
       keyOf={keyOf}
-      drawDistance={DRAW_AHEAD}
       renderRow={(source) => <Source {...source} />}
       header={
         <>

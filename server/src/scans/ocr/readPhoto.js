@@ -1,5 +1,5 @@
 import { cornersOf, turnBetween } from '@coffee-guide/domain/label/geometry';
-import { pictureOf, turnPicture } from './picture.js';
+import { cropPicture, pictureOf, turnPicture } from './picture.js';
 import { isLegible, isTall, readBoxes } from './readBoxes.js';
 
 // The longer side, in pixels, at which each look searches for lines.
@@ -42,9 +42,9 @@ function textAreaOf(readings, picture) {
  * Every reading of every line in a photo, as `{text, confidence, x, y, width, height, angle}`, with
  * the photo turned so that most text is level. Readings of the same line overlap. After a first
  * survey it looks again zoomed to the text, shrunk for logos, and turned for vertical text, for as
- * long as `budgetMs` allows.
+ * long as `budgetMs` allows and until `isEnough(readings)`.
  */
-export async function readPhoto(models, pixels, budgetMs) {
+export async function readPhoto(models, pixels, { budgetMs, isEnough }) {
   const deadline = performance.now() + budgetMs;
   // The survey may overrun, as nothing is read without it.
   const scan = { models, picture: pictureOf(pixels), readings: [], deadline: deadline + budgetMs };
@@ -63,7 +63,7 @@ export async function readPhoto(models, pixels, budgetMs) {
     async function zoomed() {
       const area = textAreaOf(scan.readings, picture);
       const side = Math.min(SIDES.zoom, MAX_ZOOM * Math.max(area.width, area.height));
-      const boxes = await models.findLines(picture.crop(area), side);
+      const boxes = await models.findLines(await cropPicture(picture, area), side);
       return boxes.map((box) => ({ ...box, x: box.x + area.x, y: box.y + area.y }));
     },
     async function shrunk() {
@@ -73,7 +73,8 @@ export async function readPhoto(models, pixels, budgetMs) {
       );
     },
     async function sideways() {
-      const boxes = await models.findLines(picture.rotateClockwise(), SIDES.vertical);
+      const { turned } = await turnPicture(picture, Math.PI / 2);
+      const boxes = await models.findLines(turned, SIDES.vertical);
       return boxes
         .map((box) => ({
           ...box,
@@ -88,6 +89,7 @@ export async function readPhoto(models, pixels, budgetMs) {
   for (const look of looks) {
     if (performance.now() > deadline) break;
     await readBoxes(scan, await look(), { isSurvey: false });
+    if (isEnough(scan.readings)) break;
   }
   return scan.readings;
 }
